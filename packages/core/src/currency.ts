@@ -1,0 +1,6 @@
+import { code } from 'currency-codes';
+
+/** Decimal places by the ISO 4217 table, which `Intl` departs from; undefined for an unknown code. */
+export function currencyDigits(currency: string): number | undefined {
+  return code(currency)?.digits;
+}
