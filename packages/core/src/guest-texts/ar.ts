@@ -1,0 +1,6 @@
+import { bill } from './ar/bill';
+import { common } from './ar/common';
+import { menu } from './ar/menu';
+import { ordering } from './ar/ordering';
+
+export const ar = { ...common, ...menu, ...ordering, ...bill };

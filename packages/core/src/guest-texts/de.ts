@@ -1,0 +1,6 @@
+import { bill } from './de/bill';
+import { common } from './de/common';
+import { menu } from './de/menu';
+import { ordering } from './de/ordering';
+
+export const de = { ...common, ...menu, ...ordering, ...bill };

@@ -1,0 +1,6 @@
+import { bill } from './es/bill';
+import { common } from './es/common';
+import { menu } from './es/menu';
+import { ordering } from './es/ordering';
+
+export const es = { ...common, ...menu, ...ordering, ...bill };

@@ -1,0 +1,6 @@
+import { bill } from './ja/bill';
+import { common } from './ja/common';
+import { menu } from './ja/menu';
+import { ordering } from './ja/ordering';
+
+export const ja = { ...common, ...menu, ...ordering, ...bill };

@@ -1,0 +1,6 @@
+import { bill } from './zh/bill';
+import { common } from './zh/common';
+import { menu } from './zh/menu';
+import { ordering } from './zh/ordering';
+
+export const zh = { ...common, ...menu, ...ordering, ...bill };
