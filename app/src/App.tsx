@@ -1,0 +1,37 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { ToastHost } from './components/Toast';
+import { Theme } from './components/Theme';
+import { RootNavigator } from './navigation/RootNavigator';
+import { loadFonts } from './platform/fonts';
+import { CrashReports } from './screens/sign-in/CrashReports';
+import { ConnectionProvider } from './services/ConnectionProvider';
+import { persistence, store } from './store/app-store';
+
+const started = Promise.allSettled([persistence.reload(), loadFonts()]);
+
+export function App() {
+  const [ready, setReady] = useState(false);
+  useEffect(() => void started.then(() => setReady(true)), []);
+  if (!ready) return null;
+
+  return (
+    <SafeAreaProvider>
+      <StoreProvider store={store}>
+        <Theme>
+          <StatusBar style="dark" />
+          <ErrorBoundary>
+            <ConnectionProvider>
+              <CrashReports />
+              <RootNavigator />
+            </ConnectionProvider>
+          </ErrorBoundary>
+          <ToastHost />
+        </Theme>
+      </StoreProvider>
+    </SafeAreaProvider>
+  );
+}

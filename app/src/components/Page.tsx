@@ -1,0 +1,93 @@
+import { colors, sizes, space, widths } from '@tableside/design';
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { BackButton } from './BackButton';
+import { layout } from './layout';
+import { Text } from './Text';
+import { useSurface } from './Theme';
+
+interface Props {
+  title: string;
+  onBack?: () => void;
+  /** Pills beside the title. */
+  actions?: ReactNode;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
+  maxWidth?: number | '100%';
+  /** False for a screen that brings its own scrolling list. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+export function Page({
+  title,
+  onBack,
+  actions,
+  footer,
+  maxWidth = widths.page,
+  scroll = true,
+  children,
+}: Props) {
+  const column = [styles.column, { maxWidth }];
+  const header = (
+    <View style={styles.header}>
+      <View style={[layout.row, layout.shrink]}>
+        {onBack && <BackButton onPress={onBack} />}
+        <Text variant="title" heading={1} style={layout.shrink}>
+          {title}
+        </Text>
+      </View>
+      {actions && <View style={[layout.wrap, layout.shrink]}>{actions}</View>}
+    </View>
+  );
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[layout.fill, { backgroundColor: useSurface().page }]}
+    >
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.scrolling]}
+        >
+          {header}
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fixed]}>
+          {header}
+          {children}
+        </View>
+      )}
+      {footer && (
+        <View style={styles.footer}>
+          <View style={column}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    width: '100%',
+    alignSelf: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  scrolling: { flexGrow: 1 },
+  fixed: { flex: 1, paddingBottom: 0 },
+  header: {
+    ...layout.wrap,
+    justifyContent: 'space-between',
+    minHeight: sizes.touch,
+  },
+  footer: { borderTopWidth: 1, borderTopColor: colors.line },
+});

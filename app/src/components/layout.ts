@@ -1,0 +1,25 @@
+import { space, widths } from '@tableside/design';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrap: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+    gap: space.sm,
+  },
+  spread: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  stack: { gap: space.md },
+});
+
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= widths.wide;
+}

@@ -1,0 +1,99 @@
+import type { LiveFrame } from '@tableside/core/live';
+import {
+  createClient,
+  type ClientOptions,
+  type Request,
+} from '../services/client';
+import { createQueryClient } from '../services/query-client';
+import { applyFrame, type FrameTargets } from './frame-effects';
+import { createItemCache } from './item-cache';
+import { createRefresher } from './refresher';
+import { createSessionCache } from './session-cache';
+import { createSocket, type SocketTiming, type WireClass } from './socket';
+
+/** Covers an event that was lost although the socket stayed open. */
+const BACKGROUND_REFETCH_MS = 45_000;
+
+type Subscribe = (listener: () => void) => () => void;
+
+export interface Device {
+  isOnline: () => boolean;
+  onNetworkChange: Subscribe;
+  onWake: Subscribe;
+}
+
+interface ConnectionOptions extends Omit<ClientOptions, 'isOnline'> {
+  device: Device;
+  WebSocket: WireClass;
+  timing?: SocketTiming;
+  backgroundRefetchMs?: number;
+}
+
+/** One token's link to the server: requests, a cache, and the socket that keeps the cache true. */
+export function createConnection(options: ConnectionOptions) {
+  const {
+    serverUrl,
+    token = '',
+    device,
+    backgroundRefetchMs = BACKGROUND_REFETCH_MS,
+  } = options;
+  const send = createClient({ ...options, isOnline: device.isOnline });
+  const request: Request = send;
+  const queryClient = createQueryClient();
+  const refresher = createRefresher(queryClient);
+  const items = createItemCache(queryClient, request);
+  const sessions = createSessionCache(queryClient, request);
+  const listeners = new Set<(frame: LiveFrame) => void>();
+  let clockOffsetMs = 0;
+
+  const targets: FrameTargets = {
+    ...refresher,
+    acceptItem: items.accept,
+    acceptSession: sessions.accept,
+    setServerTime: (now) => (clockOffsetMs = now - Date.now()),
+  };
+
+  const socket = createSocket({
+    url: `${serverUrl.replace(/^http/, 'ws')}/live?token=${encodeURIComponent(token)}`,
+    WebSocket: options.WebSocket,
+    timing: options.timing,
+    catchUp: refresher.refreshAll,
+    // Requests decide whether the token is dead: a 401 on any of them signs out.
+    onRefused: () => void refresher.refreshAll(),
+    onFrame(frame) {
+      applyFrame(frame, targets);
+      listeners.forEach((listener) => listener(frame));
+    },
+  });
+
+  return {
+    request,
+    /** `request` without its per-route input check, for code that is generic over routes. */
+    send,
+    queryClient,
+    items,
+    sessions,
+    status: socket.status,
+    /** The server's clock, in epoch milliseconds. */
+    now: () => Date.now() + clockOffsetMs,
+    onFrame(listener: (frame: LiveFrame) => void): () => void {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    /** Stays live until the returned function is called. */
+    start(): () => void {
+      socket.reopen();
+      const timer = setInterval(refresher.refreshAll, backgroundRefetchMs);
+      const stops = [
+        device.onWake(socket.reopen),
+        device.onNetworkChange(socket.reopen),
+      ];
+      return () => {
+        clearInterval(timer);
+        stops.forEach((stop) => stop());
+        socket.close();
+      };
+    },
+  };
+}
+export type Connection = ReturnType<typeof createConnection>;

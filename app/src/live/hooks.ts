@@ -1,0 +1,42 @@
+import type { LiveFrame } from '@tableside/core/live';
+import { createContext, use, useEffect, useEffectEvent, useState } from 'react';
+import type { Connection } from './connection';
+import type { LiveStatus } from './socket';
+import { useObservable } from './use-observable';
+
+export const ConnectionContext = createContext<Connection | null>(null);
+
+export function useConnection(): Connection {
+  const connection = use(ConnectionContext);
+  if (!connection)
+    throw new Error('There is no ConnectionProvider above this screen.');
+  return connection;
+}
+
+/** Keeps the socket open while the caller is mounted. */
+export function useStayLive(): void {
+  const { start } = useConnection();
+  useEffect(() => start(), [start]);
+}
+
+export function useLiveStatus(): LiveStatus {
+  return useObservable(useConnection().status);
+}
+
+/** Hears every frame, after the cache has taken it in. */
+export function useFrames(listener: (frame: LiveFrame) => void): void {
+  const { onFrame } = useConnection();
+  const hear = useEffectEvent(listener);
+  useEffect(() => onFrame((frame) => hear(frame)), [onFrame]);
+}
+
+/** The server's time, redrawing the caller every `everyMs`. */
+export function useServerNow(everyMs: number): number {
+  const { now } = useConnection();
+  const [time, setTime] = useState(now);
+  useEffect(() => {
+    const timer = setInterval(() => setTime(now()), everyMs);
+    return () => clearInterval(timer);
+  }, [now, everyMs]);
+  return time;
+}

@@ -1,0 +1,3 @@
+import { getItem, setItem } from 'expo-secure-store';
+
+export const secretStore = { getItem, setItem };

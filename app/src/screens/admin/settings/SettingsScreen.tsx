@@ -1,0 +1,5 @@
+import { Page } from '../../../components/Page';
+
+export function SettingsScreen() {
+  return <Page title="Settings" />;
+}

@@ -1,0 +1,3 @@
+export function SoundToggle() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RatingAnswers() {
+  return null;
+}

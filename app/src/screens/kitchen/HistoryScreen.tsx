@@ -1,0 +1,5 @@
+import { Page } from '../../components/Page';
+
+export function HistoryScreen() {
+  return <Page title="History" />;
+}

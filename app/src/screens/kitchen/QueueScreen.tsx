@@ -1,0 +1,5 @@
+import { Page } from '../../components/Page';
+
+export function QueueScreen() {
+  return <Page title="Kitchen queue" />;
+}

@@ -1,0 +1,5 @@
+import { Page } from '../../components/Page';
+
+export function SignInScreen() {
+  return <Page title="Sign in" />;
+}
