@@ -1,0 +1,54 @@
+import { hash, randomBytes } from 'node:crypto';
+import { newId, toFlag } from '../db/columns';
+import type { SharedTx } from '../db/writer';
+
+export const hashSecret = (secret: string): string =>
+  hash('sha256', secret, 'base64url');
+
+export const newSecret = (): string => randomBytes(32).toString('base64url');
+
+type Holder =
+  | { userId: string; restaurantId: string | null; pinned?: boolean }
+  | { sessionId: string; restaurantId: string; pinned?: never };
+
+/** Only its hash is stored, so this is the one time that the token can be read. */
+export async function issueToken(
+  tx: SharedTx,
+  { pinned = false, ...holder }: Holder,
+  lifetimeMs: number,
+): Promise<string> {
+  const token = newSecret();
+  await tx.db
+    .insertInto('tokens')
+    .values({
+      id: newId(),
+      hash: hashSecret(token),
+      ...holder,
+      pinned: toFlag(pinned),
+      createdAt: tx.now,
+      expiresAt: tx.now + lifetimeMs,
+    })
+    .execute();
+  return token;
+}
+
+export async function endToken(tx: SharedTx, tokenId: string): Promise<void> {
+  await tx.db
+    .updateTable('tokens')
+    .set({ expiresAt: 0 })
+    .where('id', '=', tokenId)
+    .execute();
+  tx.emit({ kind: 'access', by: 'tokenId', id: tokenId });
+}
+
+/** Forgets what has expired, with the idempotent answers that only those tokens could ask for. */
+export async function sweepExpired({ db, now }: SharedTx): Promise<void> {
+  const expired = db
+    .selectFrom('tokens')
+    .select('id')
+    .where('expiresAt', '<=', now);
+  await db.deleteFrom('answers').where('tokenId', 'in', expired).execute();
+  for (const table of ['tokens', 'sign_in_codes', 'attempts'] as const) {
+    await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
+  }
+}

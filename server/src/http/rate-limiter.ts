@@ -1,0 +1,36 @@
+import { LRUCache } from 'lru-cache';
+import { MINUTE_MS } from '@tableside/core/local-time';
+import { tooOften } from './api-error';
+
+export interface RateLimiter {
+  /** Refuses with 429 once the key has used up its minute. */
+  check: (key: string) => void;
+  count: (key: string) => void;
+}
+
+/** Checking and counting are apart, so that only failures, or only new orders, use up the limit. */
+export function perMinuteLimiter(
+  limit: number,
+  message: string,
+  clock: () => number,
+): RateLimiter {
+  const windows = new LRUCache<string, { used: number; endsAt: number }>({
+    max: 20_000,
+  });
+  function current(key: string) {
+    const window = windows.get(key);
+    return window && window.endsAt > clock()
+      ? window
+      : { used: 0, endsAt: clock() + MINUTE_MS };
+  }
+  return {
+    check(key) {
+      const { used, endsAt } = current(key);
+      if (used >= limit) throw tooOften(message, endsAt - clock());
+    },
+    count(key) {
+      const { used, endsAt } = current(key);
+      windows.set(key, { used: used + 1, endsAt });
+    },
+  };
+}

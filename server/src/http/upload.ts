@@ -1,0 +1,57 @@
+import type { FastifyRequest } from 'fastify';
+import { ApiError, invalid, tooLarge } from './api-error';
+
+export interface Upload {
+  bytes: Buffer;
+  fileName: string;
+  /** The text parts sent with the file. */
+  fields: Map<string, string>;
+}
+
+/** Reads the `file` part of a multipart request, refusing as soon as it passes `maxBytes`. */
+export async function readUpload(
+  request: FastifyRequest,
+  maxBytes: number,
+): Promise<Upload> {
+  const refusal = () =>
+    tooLarge(
+      `The file is larger than the limit of ${maxBytes / 1024 / 1024} MB.`,
+    );
+  const fields = new Map<string, string>();
+  let file: Omit<Upload, 'fields'> | undefined;
+  try {
+    for await (const part of request.parts({
+      limits: { fileSize: maxBytes, files: 1, fields: 10 },
+    })) {
+      if (part.type === 'field') {
+        fields.set(
+          part.fieldname,
+          typeof part.value === 'string'
+            ? part.value
+            : JSON.stringify(part.value),
+        );
+        continue;
+      }
+      const overflow = new Promise<never>((_, reject) =>
+        part.file.once('limit', () => reject(refusal())),
+      );
+      file = {
+        bytes: await Promise.race([overflow, part.toBuffer()]),
+        fileName: part.filename,
+      };
+      if (part.file.truncated) throw refusal();
+    }
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    if (
+      error instanceof request.server.multipartErrors.RequestFileTooLargeError
+    )
+      throw refusal();
+    throw invalid(
+      'file',
+      `The upload cannot be read: ${(error as Error).message}.`,
+    );
+  }
+  if (!file) throw invalid('file', 'Choose a file to upload.');
+  return { ...file, fields };
+}

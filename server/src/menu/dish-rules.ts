@@ -1,0 +1,124 @@
+import type { Dish, DishPatch, OptionGroup } from '@tableside/core/api';
+import { lowestUnitPrice } from '@tableside/core/options';
+import type { Texts } from '@tableside/core/translation';
+import { newId } from '../db/columns';
+import { invalid, notFound } from '../http/api-error';
+import type { Catalog } from './catalog';
+
+export function assertNamed(
+  names: Texts,
+  defaultLang: string,
+  path: string,
+): void {
+  if (!names[defaultLang])
+    throw invalid(
+      `${path}.${defaultLang}`,
+      `A name in the default language (${defaultLang}) is required.`,
+    );
+}
+
+export function blankDish(categoryId: string, sort: number): Dish {
+  return {
+    id: newId(),
+    categoryId,
+    sort,
+    names: {},
+    descriptions: {},
+    ingredients: {},
+    priceMinor: 0,
+    photoUrl: null,
+    avgCookMin: null,
+    servings: null,
+    weightG: null,
+    dietTags: [],
+    allergens: null,
+    timeSlotIds: [],
+    available: true,
+    stockLinks: [],
+    optionGroups: [],
+    ratingAvg: 0,
+    ratingCount: 0,
+    rev: 0,
+  };
+}
+
+/** A group or choice keeps its id only if the dish already had it, so that a copy never shares ids with its source. */
+function replaceGroups(
+  dish: Dish,
+  groups: NonNullable<DishPatch['optionGroups']>,
+): OptionGroup[] {
+  const oldGroupIds = new Set(dish.optionGroups.map((group) => group.id));
+  const oldChoices = new Map(
+    dish.optionGroups
+      .flatMap((group) => group.choices)
+      .map((choice) => [choice.id, choice]),
+  );
+  return groups.map(({ id, choices, ...group }) => ({
+    ...group,
+    id: id && oldGroupIds.delete(id) ? id : newId(),
+    dishId: dish.id,
+    choices: choices.map(({ id = '', ...given }) => {
+      const before = oldChoices.get(id) ?? {
+        id: newId(),
+        priceDeltaMinor: 0,
+        available: true,
+        isDefault: false,
+        allergens: null,
+      };
+      oldChoices.delete(id);
+      return { ...before, ...given };
+    }),
+  }));
+}
+
+/** The dish with the given fields replaced; the rest stay as they were. */
+export function patchedDish(
+  dish: Dish,
+  { optionGroups, ...fields }: DishPatch,
+): Dish {
+  const next = { ...dish, ...fields, rev: dish.rev + 1 };
+  return {
+    ...next,
+    photoUrl: next.photoUrl || null,
+    avgCookMin: next.avgCookMin || null,
+    servings: next.servings || null,
+    weightG: next.weightG || null,
+    optionGroups: optionGroups
+      ? replaceGroups(dish, optionGroups)
+      : dish.optionGroups,
+  };
+}
+
+/** The rules that need the rest of the restaurant's menu. */
+export function assertValidDish(
+  dish: Dish,
+  catalog: Pick<Catalog, 'restaurant' | 'categories' | 'timeSlots' | 'stock'>,
+): void {
+  const { defaultLang } = catalog.restaurant;
+  if (!catalog.categories.some(({ id }) => id === dish.categoryId))
+    throw notFound('category');
+  if (
+    !dish.timeSlotIds.every((slotId) =>
+      catalog.timeSlots.some(({ id }) => id === slotId),
+    )
+  )
+    throw notFound('time slot');
+  if (!dish.stockLinks.every((link) => catalog.stock.has(link.stockItemId)))
+    throw notFound('stock item');
+  assertNamed(dish.names, defaultLang, 'names');
+  dish.optionGroups.forEach((group, g) => {
+    assertNamed(group.names, defaultLang, `optionGroups.${g}.names`);
+    group.choices.forEach((choice, c) =>
+      assertNamed(
+        choice.names,
+        defaultLang,
+        `optionGroups.${g}.choices.${c}.names`,
+      ),
+    );
+  });
+  if (lowestUnitPrice(dish) < 0)
+    throw invalid(
+      'priceMinor',
+      'With its cheapest options this dish would cost less than nothing.',
+    );
+}
