@@ -9,6 +9,7 @@ import type { Routes } from '../http/router';
 import { menuChanged } from '../live/announce';
 import { assertValidDish, blankDish, patchedDish } from './dish-rules';
 import { findDish, storeDishes } from './dishes';
+import { assertOwnPhoto } from './photos';
 
 /** Who besides the admin may set a field. */
 const DELEGATED: Partial<Record<keyof DishPatch, Role[]>> = {
@@ -20,6 +21,7 @@ const DELEGATED: Partial<Record<keyof DishPatch, Role[]>> = {
 export const dishRoutes: Routes = (route, { write, catalogs }) => {
   async function save(tx: Tx, dish: Dish): Promise<Dish> {
     assertValidDish(dish, await catalogs.within(tx));
+    if (dish.photoUrl) await assertOwnPhoto(tx, dish.photoUrl);
     await storeDishes(tx, [dish]);
     await menuChanged(tx);
     return dish;

@@ -5,6 +5,7 @@ import { addCategory, listCategories } from './categories';
 import { dishRoutes } from './dish-routes';
 import { buildMenu, currentMenu, servedLang } from './guest-menu';
 import { addLanguage, listLanguages } from './languages';
+import { photoRoutes } from './photos';
 import { addTimeSlot, listTimeSlots } from './time-slots';
 
 export const menuRoutes: Routes = (route, services, app) => {
@@ -51,4 +52,5 @@ export const menuRoutes: Routes = (route, services, app) => {
   );
 
   dishRoutes(route, services, app);
+  photoRoutes(route, services, app);
 };

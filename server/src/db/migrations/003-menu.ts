@@ -47,7 +47,16 @@ export interface DishRow {
   rev: number;
 }
 
+export interface PhotoRow {
+  id: string;
+  restaurantId: string;
+  createdAt: number;
+  list: Buffer;
+  detail: Buffer;
+}
+
 export interface MenuTables {
+  photos: PhotoRow;
   languages: LanguageRow;
   categories: CategoryRow;
   time_slots: TimeSlotRow;
@@ -116,5 +125,19 @@ export async function up(schema: SchemaModule): Promise<void> {
     .createIndex('dishes_by_category')
     .on('dishes')
     .columns(['categoryId'])
+    .execute();
+
+  await schema
+    .createTable('photos')
+    .addColumn('id', 'text', primary)
+    .addColumn('restaurantId', 'text', belongsTo('restaurants'))
+    .addColumn('createdAt', 'bigint', required)
+    .addColumn('list', 'bytea', required)
+    .addColumn('detail', 'bytea', required)
+    .execute();
+  await schema
+    .createIndex('photos_by_restaurant')
+    .on('photos')
+    .columns(['restaurantId', 'createdAt'])
     .execute();
 }
