@@ -7,11 +7,13 @@ import { ToastHost } from './components/Toast';
 import { Theme } from './components/Theme';
 import { RootNavigator } from './navigation/RootNavigator';
 import { loadFonts } from './platform/fonts';
+import { keepOfflineCopy } from './platform/offline-copy';
 import { CrashReports } from './screens/sign-in/CrashReports';
 import { ConnectionProvider } from './services/ConnectionProvider';
 import { persistence, store } from './store/app-store';
 
 const started = Promise.allSettled([persistence.reload(), loadFonts()]);
+keepOfflineCopy();
 
 export function App() {
   const [ready, setReady] = useState(false);

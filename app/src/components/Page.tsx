@@ -65,7 +65,7 @@ export function Page({
           {children}
         </View>
       )}
-      {footer && (
+      {!!footer && (
         <View style={styles.footer}>
           <View style={column}>{footer}</View>
         </View>

@@ -76,6 +76,14 @@ export function createConnection(options: ConnectionOptions) {
     status: socket.status,
     /** The server's clock, in epoch milliseconds. */
     now: () => Date.now() + clockOffsetMs,
+    /** With no live socket to vouch for the server, asks it. */
+    async isReachable(): Promise<boolean> {
+      if (device.isOnline() && socket.status.get() === 'live') return true;
+      return request('GET /health').then(
+        () => true,
+        () => false,
+      );
+    },
     onFrame(listener: (frame: LiveFrame) => void): () => void {
       listeners.add(listener);
       return () => listeners.delete(listener);

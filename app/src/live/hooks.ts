@@ -14,9 +14,9 @@ export function useConnection(): Connection {
 }
 
 /** Keeps the socket open while the caller is mounted. */
-export function useStayLive(): void {
+export function useStayLive(wanted = true): void {
   const { start } = useConnection();
-  useEffect(() => start(), [start]);
+  useEffect(() => (wanted ? start() : undefined), [start, wanted]);
 }
 
 export function useLiveStatus(): LiveStatus {

@@ -15,6 +15,9 @@ interface Texts {
   rtl: boolean;
 }
 
+/** Keeps a name's letters and figures in their own order inside text that runs the other way. */
+const isolated = (text: string): string => `\u2068${text}\u2069`;
+
 /** `own` is the restaurant's wording, which wins over the shipped one. */
 export function createTexts(
   lang: string,
@@ -27,13 +30,18 @@ export function createTexts(
     { defaultSeparator: '|' },
   );
   const numbers = new Intl.NumberFormat(lang);
+  const rtl = isRightToLeft(lang);
   const asText = ([name, value]: [string, string | number]) => [
     name,
-    typeof value === 'number' ? numbers.format(value) : value,
+    typeof value === 'number'
+      ? numbers.format(value)
+      : rtl
+        ? isolated(value)
+        : value,
   ];
   return {
     lang,
-    rtl: isRightToLeft(lang),
+    rtl,
     t: (key, values = {}) =>
       i18n.t(key, Object.fromEntries(Object.entries(values).map(asText))),
   };

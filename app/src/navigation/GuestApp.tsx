@@ -6,14 +6,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Armchair from 'lucide-react-native/icons/armchair';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
 import { layout } from '../components/layout';
 import { useStayLive } from '../live/hooks';
 import { useTexts } from '../locales/texts';
 import { useWantedLang } from '../locales/wanted-lang';
 import { countOf } from '../ordering/cart-lines';
-import type { OrderingTarget } from '../ordering/ordering-context';
+import { useOrdering, type OrderingTarget } from '../ordering/ordering-context';
 import { OrderingProvider } from '../ordering/OrderingProvider';
 import { useCart } from '../ordering/use-cart';
 import { usePageLanguage } from '../platform/Direction';
@@ -22,10 +23,12 @@ import { CartScreen } from '../screens/guest/cart/CartScreen';
 import { DishScreen } from '../screens/guest/dish/DishScreen';
 import { MenuScreen } from '../screens/guest/menu/MenuScreen';
 import { TableScreen } from '../screens/guest/table/TableScreen';
+import { VisitEnded } from '../screens/guest/table/VisitEnded';
 import { ConnectionProvider } from '../services/ConnectionProvider';
 import { expireVisit, useVisit, type Visit } from '../services/credentials';
 import { useCurrentSession } from '../services/reads';
 import { seedVisit } from '../services/visit';
+import { carts } from '../store/carts';
 import { usePreference } from '../store/hooks';
 import { useAppNavigation } from './hooks';
 import { Redirect } from './Redirect';
@@ -53,11 +56,22 @@ export function GuestApp() {
   );
 }
 
-function GuestOrdering({ visit: { sessionId } }: { visit: Visit }) {
+function GuestOrdering({ visit }: { visit: Visit }) {
   const navigation = useAppNavigation();
   const [, setLang] = usePreference('lang');
-  const tableLabel = useCurrentSession().data?.tableLabel ?? '';
-  useStayLive();
+  const dispatch = useDispatch();
+  const session = useCurrentSession().data;
+  const { sessionId, expired } = visit;
+  const cartId = `guest:${sessionId}`;
+  const tableLabel = session?.tableLabel ?? '';
+  const status = expired ? 'closed' : (session?.status ?? 'open');
+
+  useStayLive(!expired);
+  useEffect(
+    () =>
+      void dispatch(carts.actions.pruned({ prefix: 'guest:', keep: [cartId] })),
+    [dispatch, cartId],
+  );
 
   const target = useMemo((): OrderingTarget => {
     const openTab = (screen: keyof GuestTabParams) => () =>
@@ -69,6 +83,8 @@ function GuestOrdering({ visit: { sessionId } }: { visit: Visit }) {
     return {
       mode: 'guest',
       sessionId,
+      status,
+      cartId,
       tableLabel,
       setLang,
       openMenu: openTab('Menu'),
@@ -80,20 +96,21 @@ function GuestOrdering({ visit: { sessionId } }: { visit: Visit }) {
           params: { dishId, lineId },
         }),
     };
-  }, [navigation, sessionId, tableLabel, setLang]);
+  }, [navigation, sessionId, status, cartId, tableLabel, setLang]);
 
   return (
     <SafeAreaView style={layout.fill}>
       <OrderingProvider target={target} lang={useWantedLang()}>
-        <GuestStack />
+        <GuestStack visit={visit} />
       </OrderingProvider>
     </SafeAreaView>
   );
 }
 
-function GuestStack() {
+function GuestStack({ visit }: { visit: Visit }) {
   const { lang, rtl } = useTexts();
   usePageLanguage(lang, rtl);
+  if (useOrdering().status === 'closed') return <VisitEnded visit={visit} />;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="GuestTabs" component={GuestTabs} />

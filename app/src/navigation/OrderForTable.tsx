@@ -1,8 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { colors, space, surfaces } from '@tableside/design';
 import Armchair from 'lucide-react-native/icons/armchair';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { Button } from '../components/Button';
 import { layout } from '../components/layout';
 import { Empty, QueryState } from '../components/States';
@@ -13,7 +14,9 @@ import { OrderingProvider } from '../ordering/OrderingProvider';
 import { CartScreen } from '../screens/guest/cart/CartScreen';
 import { DishScreen } from '../screens/guest/dish/DishScreen';
 import { MenuScreen } from '../screens/guest/menu/MenuScreen';
+import { useSignedIn } from '../services/credentials';
 import { useSessions } from '../services/reads';
+import { carts } from '../store/carts';
 import { usePreference } from '../store/hooks';
 import type { StaffScreenProps, WaiterOrderParams } from './routes';
 
@@ -26,15 +29,30 @@ export function OrderForTable({
 }: StaffScreenProps<'OrderForTable'>) {
   const { sessionId } = route.params;
   const sessions = useSessions();
-  const tableLabel = sessions.data?.find(
-    (session) => session.id === sessionId,
-  )?.tableLabel;
+  const { tableLabel, status = 'closed' } =
+    sessions.data?.find((session) => session.id === sessionId) ?? {};
   const [readingLang, setLang] = usePreference('readingLang');
+  const dispatch = useDispatch();
+  // An unconfirmed send can be settled only by the token that made it, so carts belong to one sign-in.
+  const owner = `waiter:${useSignedIn()?.cacheId}:`;
+
+  useEffect(() => {
+    const keep = sessions.data?.map(({ id }) => owner + id);
+    if (keep)
+      dispatch(
+        carts.actions.pruned({
+          prefix: 'waiter:',
+          keep: [...keep, owner + sessionId],
+        }),
+      );
+  }, [dispatch, owner, sessionId, sessions.data]);
 
   const target = useMemo(
     (): OrderingTarget => ({
       mode: 'waiter',
       sessionId,
+      status,
+      cartId: owner + sessionId,
       tableLabel: tableLabel ?? '',
       setLang,
       openMenu: () =>
@@ -57,7 +75,7 @@ export function OrderForTable({
         }),
       openTable: () => navigation.popToTop(),
     }),
-    [navigation, sessionId, tableLabel, setLang],
+    [navigation, sessionId, status, owner, tableLabel, setLang],
   );
 
   if (tableLabel === undefined)

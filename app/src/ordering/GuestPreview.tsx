@@ -23,7 +23,8 @@ export function GuestPreview({ at, lang, onLangChange }: Props) {
   const dispatch = useDispatch();
   const [dishId, setDishId] = useState<string>();
   useEffect(
-    () => () => void dispatch(carts.actions.discarded(['preview:'])),
+    () => () =>
+      void dispatch(carts.actions.pruned({ prefix: 'preview', keep: [] })),
     [dispatch],
   );
 
@@ -33,6 +34,8 @@ export function GuestPreview({ at, lang, onLangChange }: Props) {
     return {
       mode: 'preview',
       sessionId: '',
+      cartId: 'preview',
+      status: 'open',
       tableLabel: '1',
       setLang: onLangChange,
       openMenu: () => setDishId(undefined),

@@ -1,11 +1,16 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useStore } from 'react-redux';
+import { useConnection } from '../live/hooks';
 import { GuestLanguage } from '../locales/GuestLanguage';
 import { useMenu } from '../services/menu';
+import { persistence } from '../store/app-store';
+import type { RootState } from '../store/store';
 import {
   MenuContext,
   OrderingContext,
   type OrderingTarget,
 } from './ordering-context';
+import { createSender } from './sender';
 
 interface Props {
   /** Memoised by the caller. */
@@ -15,11 +20,29 @@ interface Props {
   children: ReactNode;
 }
 
+function useSender({ mode, sessionId, cartId }: OrderingTarget) {
+  const connection = useConnection();
+  const store = useStore<RootState>();
+  const sender = useMemo(
+    () =>
+      createSender({
+        connection,
+        store,
+        persistence,
+        cartId,
+        sessionId: mode === 'waiter' ? sessionId : undefined,
+      }),
+    [connection, store, cartId, mode, sessionId],
+  );
+  useEffect(() => sender.watch(), [sender]);
+  return sender;
+}
+
 export function OrderingProvider({ target, lang, at, children }: Props) {
-  const { data, error, isFetching, refetch, dataUpdatedAt } = useMenu({
-    lang,
-    at,
-  });
+  const { data, error, isFetching, refetch, dataUpdatedAt } = useMenu(
+    { lang, at },
+    target.status !== 'closed',
+  );
   const [last, setLast] = useState({ data, dataUpdatedAt });
   if (
     data &&
@@ -28,6 +51,7 @@ export function OrderingProvider({ target, lang, at, children }: Props) {
   )
     setLast({ data, dataUpdatedAt });
   const menu = last.data;
+  const sender = useSender(target);
 
   const menuState = useMemo(
     () => ({ ...last, error, isFetching, refetch }),
@@ -38,10 +62,10 @@ export function OrderingProvider({ target, lang, at, children }: Props) {
       menu?.categories.flatMap((category) => category.dishes) ?? [];
     return {
       ...target,
-      cartId: `${target.mode}:${target.sessionId}`,
+      sender,
       dishes: new Map(listed.map((dish) => [dish.id, dish])),
     };
-  }, [target, menu]);
+  }, [target, menu, sender]);
 
   return (
     <OrderingContext value={ordering}>

@@ -1,11 +1,14 @@
-import type { Menu, MenuDish } from '@tableside/core/api';
+import type { Menu, MenuDish, Session } from '@tableside/core/api';
 import { createContext, use } from 'react';
 import type { useMenu } from '../services/menu';
+import type { Sender } from './sender';
 
 export interface OrderingTarget {
   /** A guest at their table, a waiter acting for one, or the editor's preview, which cannot send. */
   mode: 'guest' | 'waiter' | 'preview';
   sessionId: string;
+  status: Session['status'];
+  cartId: string;
   tableLabel: string;
   setLang: (lang: string) => void;
   openMenu: () => void;
@@ -17,7 +20,7 @@ export interface OrderingTarget {
 }
 
 export interface Ordering extends OrderingTarget {
-  cartId: string;
+  sender: Sender;
   /** The listed dishes by id. */
   dishes: ReadonlyMap<string, MenuDish>;
 }

@@ -30,7 +30,7 @@ export function useCart<T>(
 
 /** Each change resolves to whether it was made; when it was not, the guest has been told why. */
 export function useCartActions() {
-  const { cartId } = useOrdering();
+  const { cartId, sender } = useOrdering();
   const store = useStore<RootState>();
   const { t } = useTexts();
 
@@ -38,7 +38,18 @@ export function useCartActions() {
     async function change(
       edit: (lines: CartLine[]) => CartLine[] | null,
     ): Promise<boolean> {
-      const lines = edit(store.getState().carts[cartId]?.lines ?? []);
+      const cart = () => store.getState().carts[cartId] ?? EMPTY_CART;
+      if (cart().pending) {
+        if (!(await sender.settle())) {
+          showToast(t('cart.locked'), 'error');
+          return false;
+        }
+        const { result } = sender.state.get();
+        if (result?.kind === 'sent')
+          showToast(t('cart.sent', { number: result.order.number }));
+      }
+      sender.clearResult();
+      const lines = edit(cart().lines);
       if (lines) store.dispatch(carts.actions.linesChanged({ cartId, lines }));
       else showToast(t('cart.full'), 'error');
       return lines !== null;
@@ -58,5 +69,5 @@ export function useCartActions() {
             .filter((line) => line.qty > 0),
         ),
     };
-  }, [cartId, store, t]);
+  }, [cartId, sender, store, t]);
 }

@@ -59,5 +59,5 @@ export function signOut(): void {
 
 export function expireVisit(): void {
   const visit = storedVisit.get();
-  if (visit) storedVisit.set({ ...visit, expired: true });
+  if (visit && !visit.expired) storedVisit.set({ ...visit, expired: true });
 }

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ExcludedLine, Sent } from '@tableside/core/api';
+import type { ExcludedLine } from '@tableside/core/api';
 import type { Allergen } from '@tableside/core/diet';
 import { LIMITS } from '@tableside/core/limits';
 import type { ExclusionReason } from '@tableside/core/order-line';
@@ -23,18 +23,29 @@ export interface CartLine {
 /** A send whose outcome is not known yet. While there is one, the cart cannot change. */
 export interface PendingSend {
   key: string;
-  body: Sent<'POST /orders', 'body'>;
   lineIds: string[];
+  startedAt: number;
 }
 
 export interface Cart {
   lines: CartLine[];
-  /** Null until they are edited in the cart; the menu's filter stands in until then. */
-  allergies: Allergen[] | null;
+  /** Allergies switched on or off in the cart; the others follow the menu's filter. */
+  allergyEdits: Partial<Record<Allergen, boolean>>;
   pending: PendingSend | null;
+  /** How many sends have ended. */
+  sends: number;
 }
 
-export const EMPTY_CART: Cart = { lines: [], allergies: null, pending: null };
+export const EMPTY_CART: Cart = {
+  lines: [],
+  allergyEdits: {},
+  pending: null,
+  sends: 0,
+};
+
+/** Made from the cart, whose line ids are random, so that two tabs sending it at once use one key. */
+export const nextSendKey = (cart: Cart): string =>
+  `${cart.lines[0]?.id}.${cart.sends}`;
 
 type Carts = Record<string, Cart>;
 type ForCart<T> = PayloadAction<T & { cartId: string }>;
@@ -78,8 +89,15 @@ export const carts = createSlice({
     linesChanged(state, { payload }: ForCart<{ lines: CartLine[] }>) {
       edit(state, payload.cartId, { lines: payload.lines });
     },
-    allergiesChanged(state, { payload }: ForCart<{ allergies: Allergen[] }>) {
-      edit(state, payload.cartId, { allergies: payload.allergies });
+    allergySet(
+      state,
+      {
+        payload: { cartId, allergen, on },
+      }: ForCart<{ allergen: Allergen; on: boolean }>,
+    ) {
+      edit(state, cartId, {
+        allergyEdits: { ...state[cartId]?.allergyEdits, [allergen]: on },
+      });
     },
     sendStarted(state, { payload }: ForCart<{ pending: PendingSend }>) {
       edit(state, payload.cartId, { pending: payload.pending });
@@ -95,6 +113,7 @@ export const carts = createSlice({
       if (cart?.pending?.key !== payload.key) return;
       const { lineIds } = cart.pending;
       cart.pending = null;
+      cart.sends += 1;
       cart.lines = cart.lines.flatMap((line) => {
         const index = lineIds.indexOf(line.id);
         const reason = payload.excluded.find(
@@ -104,8 +123,14 @@ export const carts = createSlice({
         return payload.ordered && index >= 0 ? [] : line;
       });
     },
-    discarded(state, { payload: cartIds }: PayloadAction<string[]>) {
-      for (const cartId of cartIds) delete state[cartId];
+    /** Drops the carts whose id starts with `prefix`, except those listed. */
+    pruned(
+      state,
+      { payload }: PayloadAction<{ prefix: string; keep: string[] }>,
+    ) {
+      for (const cartId of Object.keys(state))
+        if (cartId.startsWith(payload.prefix) && !payload.keep.includes(cartId))
+          delete state[cartId];
     },
   },
 });

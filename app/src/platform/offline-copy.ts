@@ -1,0 +1,2 @@
+/** A phone app is already on the device. */
+export function keepOfflineCopy(): void {}

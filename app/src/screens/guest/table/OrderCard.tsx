@@ -1,0 +1,131 @@
+import type { OrderItem } from '@tableside/core/api';
+import { isQueued, type ItemStatus } from '@tableside/core/item-status';
+import { colors, space, tones } from '@tableside/design';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { layout } from '../../../components/layout';
+import { StatusBadge } from '../../../components/StatusBadge';
+import { Text } from '../../../components/Text';
+import { useServerNow } from '../../../live/hooks';
+import { useTexts } from '../../../locales/texts';
+import { useOrdering } from '../../../ordering/ordering-context';
+import { waitEstimate } from '../../../ordering/wait-estimate';
+import { useTimeOfDay } from '../../../services/formats';
+import { RateButton } from './RateButton';
+import { useOrderAgain } from './use-order-again';
+import { useMenuName, useQtyName } from './use-qty-name';
+
+const ESTIMATE_TICK_MS = 10_000;
+
+/** An order's stripe has the colour of the first of these that one of its items is in. */
+const STRIPE_ORDER: ItemStatus[] = ['preparing', 'new', 'ready', 'served'];
+
+export function OrderCard({ items }: { items: OrderItem[] }) {
+  const { t } = useTexts();
+  const { status } = useOrdering();
+  const orderAgain = useOrderAgain();
+  const [first] = items;
+  if (!first) return null;
+
+  const title = t('table.order', { number: first.orderNumber });
+  const stripe =
+    STRIPE_ORDER.find((one) => items.some((item) => item.status === one)) ??
+    'cancelled';
+  const served = items.filter((item) => item.status === 'served');
+  const finished = !items.some((item) => isQueued(item.status));
+
+  return (
+    <Card
+      role="group"
+      aria-label={title}
+      stripe={tones[stripe].edge}
+      style={styles.card}
+    >
+      <View style={styles.header}>
+        <Text variant="name" weight="bold" heading={2}>
+          {title}
+        </Text>
+        <Timing sentAt={first.sentAt} items={items} />
+      </View>
+      <Divider />
+      <View role="list" aria-live="polite" style={layout.stack}>
+        {items.map((item) => (
+          <ItemRow key={item.id} item={item} />
+        ))}
+      </View>
+      {first.allergies.length > 0 && (
+        <Text variant="secondary" weight="medium" color={tones.warning.text}>
+          {t('table.allergies', {
+            list: first.allergies
+              .map((allergen) => t(`allergen.${allergen}`))
+              .join(' · '),
+          })}
+        </Text>
+      )}
+      {served.length > 0 && (
+        <View style={layout.wrap}>
+          <RateButton items={served} style={styles.action} />
+          {finished && status === 'open' && (
+            <Button
+              look="outlined"
+              icon={Repeat}
+              label={t('table.orderAgain')}
+              onPress={() => orderAgain(served)}
+              style={styles.action}
+            />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function Timing({ sentAt, items }: { sentAt: string; items: OrderItem[] }) {
+  const { t } = useTexts();
+  const timeOfDay = useTimeOfDay();
+  const wait = waitEstimate(items, useServerNow(ESTIMATE_TICK_MS));
+  const words =
+    wait &&
+    (wait.kind === 'late'
+      ? t('wait.late')
+      : t(`wait.${wait.kind}`, { minutes: wait.minutes }));
+  return (
+    <Text variant="secondary" style={layout.shrink}>
+      {[timeOfDay(sentAt), words].filter(Boolean).join(' · ')}
+    </Text>
+  );
+}
+
+function ItemRow({ item }: { item: OrderItem }) {
+  const qtyName = useQtyName();
+  const nameOf = useMenuName();
+  const details = item.choices.map((choice) => nameOf(choice.names));
+  if (item.note) details.push(`“${item.note}”`);
+  return (
+    <View role="listitem" style={layout.wrap}>
+      <View style={styles.words}>
+        <Text
+          weight="semibold"
+          style={item.status === 'cancelled' && styles.struck}
+        >
+          {qtyName(item)}
+        </Text>
+        {details.length > 0 && (
+          <Text variant="secondary">{details.join(' · ')}</Text>
+        )}
+      </View>
+      <StatusBadge status={item.status} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, paddingVertical: space.md },
+  header: { ...layout.wrap, justifyContent: 'space-between', rowGap: 0 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  struck: { color: colors.secondary, textDecorationLine: 'line-through' },
+  action: { flexGrow: 1, flexBasis: 140 },
+});
