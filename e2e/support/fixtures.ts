@@ -1,0 +1,108 @@
+import {
+  test as base,
+  expect,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import type { Role } from '@tableside/core/roles';
+import type { ApiClient } from '../../server/src/testing/api-client';
+import { openRestaurant } from '../../server/src/testing/restaurant';
+import { LAN_HOST, TABLET } from './chromium';
+import { newDevice } from './devices';
+import { startTcpProxy, type TcpProxy } from './tcp-proxy';
+import { startTestServer, type TestServer } from './test-server';
+
+export { expect };
+export { expectAccessible } from './axe';
+export { PHONE, TABLET } from './chromium';
+
+interface Options {
+  /** The server's settings. An empty value unsets one. */
+  serverEnv: Record<string, string>;
+  /** The instant at which the server's clock starts. */
+  serverTime: string | undefined;
+  restaurantSettings: NonNullable<Parameters<typeof openRestaurant>[1]>;
+}
+
+interface PageOptions extends BrowserContextOptions {
+  /** Sends this device's traffic through a proxy from `network()`. */
+  via?: TcpProxy;
+  /** Uses localhost, where the camera, wake lock and notifications exist. */
+  secure?: boolean;
+  token?: string;
+}
+
+interface Fixtures {
+  server: TestServer;
+  /** A restaurant that has been through Setup, with shortcuts for furnishing it by API. */
+  restaurant: Awaited<ReturnType<typeof openRestaurant>>;
+  network: () => Promise<TcpProxy>;
+  /** Opens a path on a new device. */
+  openPage: (path: string, options?: PageOptions) => Promise<Page>;
+  /** A tablet that is signed in: as a new holder of a role, or as an API client's person. */
+  staffPage: (
+    who: Role | ApiClient,
+    options?: PageOptions & { path?: string },
+  ) => Promise<Page>;
+  /** A phone that has followed the table's QR code. */
+  guestPage: (table: { code: string }, options?: PageOptions) => Promise<Page>;
+}
+
+export const test = base.extend<Options & Fixtures>({
+  serverEnv: [{}, { option: true }],
+  serverTime: [undefined, { option: true }],
+  restaurantSettings: [{}, { option: true }],
+
+  async server({ serverEnv, serverTime }, use, testInfo) {
+    const server = await startTestServer(serverEnv, serverTime);
+    await use(server);
+    if (testInfo.status !== testInfo.expectedStatus) {
+      await testInfo.attach('server output', { body: server.output() });
+    }
+    await server.dispose();
+  },
+
+  baseURL: ({ server }, use) => use(`http://${LAN_HOST}:${server.port}`),
+
+  restaurant: async ({ server, restaurantSettings }, use) =>
+    use(await openRestaurant(server, restaurantSettings)),
+
+  async network({ server }, use) {
+    const proxies: TcpProxy[] = [];
+    await use(async () => {
+      const proxy = await startTcpProxy(server.port);
+      proxies.push(proxy);
+      return proxy;
+    });
+    await Promise.all(proxies.map((proxy) => proxy.close()));
+  },
+
+  async openPage({ browser, server }, use) {
+    const pages: Page[] = [];
+    const crashes: string[] = [];
+    await use(async (path, { via, secure, ...options } = {}) => {
+      const baseURL = `http://${secure ? 'localhost' : LAN_HOST}:${(via ?? server).port}`;
+      const page = await newDevice(browser, { baseURL, ...options });
+      pages.push(page);
+      page.on('pageerror', (error) =>
+        crashes.push(error.stack ?? error.message),
+      );
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.context().close()));
+    expect(crashes, 'uncaught errors in the page').toEqual([]);
+  },
+
+  staffPage: ({ openPage, restaurant }, use) =>
+    use(async (who, { path = '/app', ...options } = {}) => {
+      const { token } =
+        typeof who === 'string' ? await restaurant.hire(who) : who;
+      return openPage(path, { viewport: TABLET, token, ...options });
+    }),
+
+  guestPage: ({ openPage }, use) =>
+    use(({ code }, options) =>
+      openPage(`/t/${code}`, { hasTouch: true, ...options }),
+    ),
+});

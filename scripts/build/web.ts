@@ -1,0 +1,31 @@
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { run } from '../command';
+import { filesUnder } from './files';
+import type { Target } from './target';
+
+const COMPRESSIBLE = /\.(js|css|html|json|webmanifest|svg|ttf|wasm|ico|wav)$/;
+
+/** Both encodings, since browsers ask for Brotli only over https. */
+async function precompress(file: string): Promise<void> {
+  const content = await readFile(file);
+  await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+}
+
+export const web: Target = {
+  name: 'web',
+  title: 'the web app (a minute or two the first time)',
+  inputs: ['app', 'packages', 'scripts/build/web.ts'],
+  async build(outDir) {
+    await run(['expo', 'export', '--platform', 'web', '--output-dir', outDir], {
+      cwd: 'app',
+      env: { NODE_ENV: 'production' },
+    });
+    await rm(join(outDir, 'metadata.json'), { force: true });
+    const files = filesUnder(outDir).filter((file) => COMPRESSIBLE.test(file));
+    await Promise.all(files.map(precompress));
+  },
+};

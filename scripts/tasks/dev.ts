@@ -1,0 +1,56 @@
+import type { ChildProcess } from 'node:child_process';
+import { watch } from 'node:fs';
+import { join } from 'node:path';
+import { demoPictures } from '../build/demo-pictures';
+import { server } from '../build/server';
+import { buildIfChanged } from '../build/target';
+import { ROOT, start, taskArgs } from '../command';
+
+const { PORT = '3000', APP_PORT = '8081' } = process.env;
+const APP_URL = `http://localhost:${APP_PORT}`;
+const SETTLE_MS = 100;
+
+let running: ChildProcess | undefined;
+
+async function restartServer(): Promise<void> {
+  await buildIfChanged(server);
+  if (running?.kill())
+    await new Promise((resolve) => running?.once('exit', resolve));
+  running = start([process.execPath, 'dist/server/tableside.js', ...taskArgs], {
+    env: { PORT, CORS_ORIGIN: APP_URL },
+  });
+}
+
+await buildIfChanged(demoPictures);
+let restarts = restartServer();
+let timer: NodeJS.Timeout | undefined;
+for (const folder of [
+  'server/src',
+  'packages/core/src',
+  'packages/design/src',
+]) {
+  watch(join(ROOT, folder), { recursive: true }, () => {
+    clearTimeout(timer);
+    // esbuild prints its own errors, and the last good server keeps running.
+    timer = setTimeout(
+      () => (restarts = restarts.then(restartServer).catch(() => {})),
+      SETTLE_MS,
+    );
+  });
+}
+await restarts;
+
+const metro = start(['expo', 'start', '--port', APP_PORT], {
+  cwd: 'app',
+  env: { SERVER_URL: process.env.SERVER_URL ?? `http://localhost:${PORT}` },
+});
+console.log(`The app, reloading as you edit: ${APP_URL}`);
+
+// Metro takes over the keyboard, so Ctrl-C may reach only it.
+metro.on('exit', () => process.exit());
+for (const signal of ['SIGINT', 'SIGTERM'])
+  process.on(signal, () => process.exit());
+process.on('exit', () => {
+  running?.kill();
+  metro.kill();
+});

@@ -1,0 +1,73 @@
+#!/usr/bin/env node
+import { parseArgs } from 'node:util';
+import { version } from '../../../package.json';
+import { StartupError } from '../startup-error';
+
+const HELP = `Usage: tableside [command]
+
+  serve                  Serve the API and the web app (the default)
+  demo                   Run a furnished restaurant with one-tap sign-in
+    --dir FOLDER           Where the demo keeps its data (default: demo-data)
+    --reset                Start the demo afresh
+
+  -h, --help             Show this help
+  -v, --version          Show the version
+
+Settings come from the environment, and none is required:
+  PORT (3000), HOST (0.0.0.0), DATA_DIR (data), DATABASE_URL, PUBLIC_URL, SMTP_URL,
+  OWNER_EMAILS. The rest are in docs/configuration.md.`;
+
+const misuse = (problem: string) =>
+  new StartupError(`${problem} See tableside --help.`);
+
+function readArguments() {
+  try {
+    return parseArgs({
+      allowPositionals: true,
+      options: {
+        help: { type: 'boolean', short: 'h' },
+        version: { type: 'boolean', short: 'v' },
+        dir: { type: 'string' },
+        reset: { type: 'boolean' },
+      },
+    });
+  } catch (error) {
+    throw misuse(`${(error as Error).message.split('. ')[0]}.`);
+  }
+}
+
+/** Each command loads only its own code. */
+async function main(): Promise<void> {
+  const { values, positionals } = readArguments();
+  const [command = 'serve', ...files] = positionals;
+  if (values.help || command === 'help') return console.log(HELP);
+  if (values.version) return console.log(version);
+
+  function accept(mostFiles: number, ...options: string[]): void {
+    const stray = Object.keys(values).find((name) => !options.includes(name));
+    if (stray) throw misuse(`${command} does not take --${stray}.`);
+    if (files.length > mostFiles)
+      throw misuse(`${command} does not take "${files[mostFiles]}".`);
+  }
+
+  switch (command) {
+    case 'serve':
+      accept(0);
+      return (await import('./serve')).serve();
+    case 'demo':
+      accept(0, 'dir', 'reset');
+      return (await import('./demo')).demo(
+        values.dir ?? 'demo-data',
+        values.reset ?? false,
+      );
+    default:
+      throw misuse(`There is no command "${command}".`);
+  }
+}
+
+try {
+  await main();
+} catch (error) {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}
