@@ -1,19 +1,13 @@
 import { colors, surfaces, type SurfaceName } from '@tableside/design';
 import { createContext, use, type ReactNode } from 'react';
-import {
-  configureFonts,
-  MD3LightTheme,
-  ThemeProvider,
-} from 'react-native-paper';
+import { configureFonts, ThemeProvider, useTheme } from 'react-native-paper';
 import { font } from '../platform/fonts';
 
-const paperTheme = {
-  ...MD3LightTheme,
+const overrides = {
   fonts: configureFonts({
     config: { fontFamily: font('regular').fontFamily, letterSpacing: 0 },
   }),
   colors: {
-    ...MD3LightTheme.colors,
     primary: colors.green,
     primaryContainer: colors.brand,
     onPrimaryContainer: colors.ink,
@@ -32,7 +26,9 @@ const paperTheme = {
 };
 
 export function Theme({ children }: { children: ReactNode }) {
-  return <ThemeProvider theme={paperTheme}>{children}</ThemeProvider>;
+  // Not `MD3LightTheme`: Paper's Babel plugin cannot map that name, and would bundle all of Paper.
+  const theme = useTheme(overrides);
+  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 }
 
 /** Names the ground that fields and chips stand on, so that they pick a tint that shows on it. */

@@ -92,7 +92,8 @@ export function createSender({
     const settled = await settleKey(key);
     if (settled.kind === 'unconfirmed' && isFinalRefusal(error))
       finish(key, NOTHING);
-    else if (settled.kind !== 'neverArrived') return settled;
+    else if (settled.kind !== 'neverArrived' || hasCode(error, 'key_retired'))
+      return settled;
     return { kind: 'failed', error };
   }
 

@@ -15,7 +15,7 @@ export function useOrderingStop(): { title: string; message: string } | null {
   const { t } = useTexts();
   const { mode, status } = useOrdering();
   const restaurant = useRestaurant().data;
-  if (status === 'billRequested')
+  if (mode === 'guest' && status === 'billRequested')
     return { title: t('table.billRequested'), message: t('cart.askToReopen') };
   if (status === 'paid')
     return { title: t('table.paid'), message: t('cart.noMoreOrders') };
