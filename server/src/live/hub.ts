@@ -49,10 +49,13 @@ export function createHub({ callers, clock, events }: Services): Hub {
   const byRestaurant = new Map<string, Set<Listener>>();
   const everyone = (): Listener[] =>
     [...byRestaurant.values()].flatMap((listeners) => [...listeners]);
-  const heartbeatJson = (): string =>
-    JSON.stringify({ type: 'heartbeat', now: clock() } satisfies LiveFrame);
+  const heartbeatFrame = (): LiveFrame => ({ type: 'heartbeat', now: clock() });
 
-  async function recheck(listener: Listener): Promise<void> {
+  /** Asks again who holds the token, then resumes delivery with `frame`. */
+  async function recheck(
+    listener: Listener,
+    frame: LiveFrame = { type: 'resync' },
+  ): Promise<void> {
     listener.rechecks += 1;
     const caller = await callers.find(listener.token).catch(() => undefined);
     if (caller === null) return listener.socket.close(CLOSE_SIGNED_OUT);
@@ -61,7 +64,7 @@ export function createHub({ callers, clock, events }: Services): Hub {
       return listener.socket.close(CLOSE_TRY_AGAIN);
     listener.caller = { ...caller, restaurantId };
     listener.rechecks -= 1;
-    send(listener, JSON.stringify({ type: 'resync' } satisfies LiveFrame));
+    send(listener, JSON.stringify(frame));
   }
 
   const deliver: Hub['deliver'] = (restaurantId, to, frame) => {
@@ -105,10 +108,11 @@ export function createHub({ callers, clock, events }: Services): Hub {
         listeners.delete(listener);
         if (listeners.size === 0) byRestaurant.delete(caller.restaurantId);
       });
-      send(listener, heartbeatJson());
+      // Access may have changed while the connection was being upgraded.
+      void recheck(listener, heartbeatFrame());
     },
     heartbeat() {
-      const json = heartbeatJson();
+      const json = JSON.stringify(heartbeatFrame());
       for (const listener of everyone()) {
         if (++listener.unansweredPings > MOST_UNANSWERED_PINGS)
           listener.socket.terminate();

@@ -1,0 +1,112 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { apiClient } from '../testing/api-client';
+import { order } from '../testing/restaurant';
+import { listen } from '../testing/socket';
+import { startRestaurant, startServer } from '../testing/test-server';
+
+function dataDir() {
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'tableside-'));
+  onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
+  return { DATA_DIR };
+}
+
+test('orders and tokens outlive a restart', async () => {
+  const env = dataDir();
+  const { server, addDish, seatGuest } = await startRestaurant({ env });
+  const guest = await seatGuest();
+  const { items } = await order(guest, await addDish('Tea', 300));
+  await server.app.close();
+  expect(
+    await apiClient((await startServer(env)).url, guest.token).call(
+      'GET /order-items',
+    ),
+  ).toEqual(items);
+});
+
+test('a second server on the same folder is refused', async () => {
+  const env = dataDir();
+  await startServer(env);
+  await expect(startServer(env)).rejects.toThrow('Another Tableside is using');
+});
+
+test('a job that fails leaves no rows and no events, and its neighbours in the commit are kept', async () => {
+  const { server, owner, restaurant } = await startRestaurant();
+  const socket = await listen(owner);
+  const add = (label, fails) =>
+    server.services.write(restaurant.id, async (tx) => {
+      await tx.db
+        .insertInto('dining_tables')
+        .values({
+          id: label,
+          restaurantId: restaurant.id,
+          label,
+          code: label,
+          seats: 2,
+        })
+        .execute();
+      tx.emit({
+        kind: 'frame',
+        restaurantId: restaurant.id,
+        to: { roles: ['admin'] },
+        frame: { type: 'topic.changed', topic: label },
+      });
+      if (fails) await sql`select * from no_such_table`.execute(tx.db);
+    });
+  const results = await Promise.allSettled([
+    add('a'),
+    add('b', true),
+    add('c'),
+  ]);
+  expect(results.map(({ status }) => status)).toEqual([
+    'fulfilled',
+    'rejected',
+    'fulfilled',
+  ]);
+  expect((await owner.call('GET /tables')).map(({ label }) => label)).toEqual([
+    'a',
+    'c',
+  ]);
+  expect(
+    (await socket.received('topic.changed')).map(({ topic }) => topic),
+  ).toEqual(['a', 'c']);
+});
+
+test('a full disk is named, acknowledges nothing falsely, and the same send works once there is room', async () => {
+  const { server, owner, addDish, seatGuest } = await startRestaurant({
+    env: { ...dataDir(), LOG_LEVEL: 'silent' },
+  });
+  const [tea, guest] = [await addDish('Tea', 300), await seatGuest()];
+  // SQLite reports this limit exactly as it does a full disk.
+  const limitPages = (pages) =>
+    server.services.writeShared((tx) =>
+      sql`pragma max_page_count = ${sql.lit(pages)}`.execute(tx.db),
+    );
+  const send = (key) =>
+    guest.attempt('POST /orders', {
+      key,
+      body: { lines: Array(3).fill({ dishId: tea.id, qty: 1 }) },
+    });
+
+  await limitPages(1);
+  const outcomes = await Promise.all(
+    Array.from({ length: 12 }, (_, n) => send(`k${n}`)),
+  );
+  const failed = outcomes.findIndex(({ status }) => status !== 201);
+  expect(outcomes[failed]).toMatchObject({
+    status: 507,
+    body: { code: 'disk_full' },
+  });
+  const acknowledged = outcomes.flatMap(({ status, body }) =>
+    status === 201 ? body.items.map(({ id }) => id) : [],
+  );
+  expect(
+    (await owner.call('GET /order-items')).map(({ id }) => id).sort(),
+  ).toEqual(acknowledged.sort());
+
+  await limitPages(100_000);
+  expect((await send(`k${failed}`)).status).toBe(201);
+});
