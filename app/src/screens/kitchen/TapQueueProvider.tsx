@@ -1,5 +1,24 @@
-import type { ReactNode } from 'react';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useConnection } from '../../live/hooks';
+import { createTapQueue } from '../../live/tap-queue';
+import { TapQueueContext } from '../../services/board';
+import { useAccount } from '../../services/reads';
 
+/** Taps are stored per person and restaurant, so they are never sent in someone else's name. */
 export function TapQueueProvider({ children }: { children: ReactNode }) {
-  return children;
+  const connection = useConnection();
+  const account = useAccount().data;
+  const storageKey =
+    account && `tableside.taps.${account.restaurantId}.${account.userId}`;
+  const queue = useMemo(
+    () =>
+      storageKey
+        ? createTapQueue({ connection, storage: AsyncStorage, storageKey })
+        : null,
+    [connection, storageKey],
+  );
+  useEffect(() => queue?.start(), [queue]);
+
+  return queue && <TapQueueContext value={queue}>{children}</TapQueueContext>;
 }

@@ -1,0 +1,77 @@
+import type { OrderItem } from '@tableside/core/api';
+import { QUEUE_STATUSES, type QueueStatus } from '@tableside/core/item-status';
+import { colors, radius, space } from '@tableside/design';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsWide } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { COLUMNS } from './columns';
+import { ColumnTabs } from './ColumnTabs';
+import { ColumnTitle } from './ColumnTitle';
+import { QueueTicket } from './QueueTicket';
+import { TicketDialog } from './TicketDialog';
+import { TicketList } from './TicketList';
+import { inColumn, ticketsOf, type Ticket } from './tickets';
+
+interface Props {
+  items: OrderItem[];
+  /** Whether an empty column can be believed. */
+  current: boolean;
+}
+
+export function Board({ items, current }: Props) {
+  const wide = useIsWide();
+  const [opened, setOpened] = useState<Ticket>();
+  const countOf = (column: QueueStatus) => inColumn(items, column).length;
+  const list = (column: QueueStatus) => (
+    <TicketList
+      key={column}
+      tickets={ticketsOf(inColumn(items, column))}
+      draw={(ticket) => (
+        <QueueTicket ticket={ticket} column={column} onOpen={setOpened} />
+      )}
+      empty={
+        <Text color={colors.secondaryOnPanel} centred style={styles.empty}>
+          {current ? COLUMNS[column].empty : 'Waiting for the connection'}
+        </Text>
+      }
+    />
+  );
+
+  return (
+    <>
+      {wide ? (
+        <View style={styles.columns}>
+          {QUEUE_STATUSES.map((column) => (
+            <View
+              key={column}
+              role="region"
+              aria-label={COLUMNS[column].title}
+              style={styles.column}
+            >
+              <ColumnTitle column={column} count={countOf(column)} />
+              {list(column)}
+            </View>
+          ))}
+        </View>
+      ) : (
+        <ColumnTabs countOf={countOf}>{list}</ColumnTabs>
+      )}
+      {opened && (
+        <TicketDialog ticket={opened} onClose={() => setOpened(undefined)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row', gap: space.md },
+  column: {
+    flex: 1,
+    paddingHorizontal: space.md,
+    borderTopStartRadius: radius.card,
+    borderTopEndRadius: radius.card,
+    backgroundColor: colors.panel,
+  },
+  empty: { padding: space.xl },
+});
