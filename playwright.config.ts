@@ -14,6 +14,7 @@ export default defineConfig({
     viewport: PHONE,
     locale: 'en-GB',
     timezoneId: 'UTC',
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -20,6 +20,8 @@ export async function newDevice(
     viewport: PHONE,
     locale: 'en-GB',
     timezoneId: 'UTC',
+    // `page.route` cannot see through a service worker.
+    serviceWorkers: 'block',
     storageState: {
       cookies: [],
       origins: token

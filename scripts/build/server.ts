@@ -9,8 +9,9 @@ const PROVIDE_REQUIRE = `import { createRequire as requireFrom } from 'node:modu
 /** All output lands in one flat folder, so `import.meta.url` means the same in every chunk. */
 async function bundle(entry: string, outdir: string): Promise<void> {
   const { build } = await import('esbuild');
+  // Code that runs in a thread or process of its own needs a file of its own.
   const workers = filesUnder(join(ROOT, 'server/src')).filter((file) =>
-    file.endsWith('.worker.ts'),
+    /(\.worker|-process)\.ts$/.test(file),
   );
   await build({
     absWorkingDir: ROOT,
