@@ -1,7 +1,7 @@
 import { jest } from '@jest/globals';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { Restaurant, Route } from '@tableside/core/api';
+import type { Route } from '@tableside/core/api';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
@@ -12,20 +12,7 @@ import { ConnectionContext } from '../live/hooks';
 import { device } from '../platform/device';
 import * as client from '../services/client';
 import { createStore } from '../store/store';
-
-export const restaurant: Restaurant = {
-  id: 'r1',
-  name: 'Fern Kitchen',
-  currency: 'EUR',
-  currencyDigits: 2,
-  defaultLang: 'en',
-  taxPct: 10,
-  pricesIncludeTax: false,
-  timeZone: 'Europe/London',
-  orderingPaused: false,
-  pauseMessage: '',
-  createdAt: '2027-01-01T00:00:00.000Z',
-};
+import { restaurant } from './records';
 
 type Answers = {
   [R in Route]?:
