@@ -22,6 +22,8 @@ export interface Surroundings {
   print: (line: string) => void;
   log: Logger;
   push: PushGateway;
+  /** Where the social sign-in providers answer, when not at their own addresses. */
+  providers?: { googleKeysUrl: string; facebookGraphUrl: string };
   /** Runs before an existing database is migrated. */
   beforeMigration?: () => Promise<void>;
 }

@@ -29,7 +29,7 @@ export const sessionRoutes: Routes = (route, services, app) => {
       const { token, session } = await addPhone(
         tx,
         opened,
-        caller?.kind === 'account' ? caller.userId : null,
+        caller?.kind === 'account' && !caller.pinned ? caller.userId : null,
       );
       return {
         token,

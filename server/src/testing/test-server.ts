@@ -10,10 +10,9 @@ import { apiClient } from './api-client';
 import { openRestaurant } from './restaurant';
 
 /** Settings for an empty database: on the PostgreSQL in `TEST_DATABASE_URL` if set, else in memory. */
-export async function emptyDatabase(): Promise<
-  { DATABASE_URL: string } | { DATA_DIR: string }
-> {
-  const postgres = process.env.TEST_DATABASE_URL;
+export async function emptyDatabase(
+  postgres = process.env.TEST_DATABASE_URL,
+): Promise<{ DATABASE_URL: string } | { DATA_DIR: string }> {
   if (!postgres) return { DATA_DIR: IN_MEMORY };
   const url = new URL(postgres);
   url.pathname = `test_${randomUUID().replaceAll('-', '')}`;
