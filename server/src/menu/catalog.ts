@@ -26,6 +26,12 @@ export interface Catalog {
   recentOrders: ReadonlyMap<string, number>;
 }
 
+/** What a dish may refer to. */
+export type Outline = Pick<
+  Catalog,
+  'restaurant' | 'categories' | 'timeSlots' | 'stock'
+>;
+
 async function countRecentOrders({
   db,
   restaurantId,
@@ -45,17 +51,26 @@ async function countRecentOrders({
   return new Map(counts.map(({ dishId, servings }) => [dishId, servings]));
 }
 
-export async function loadCatalog(scope: Scope): Promise<Catalog> {
+/** Reads no dishes, so that saving one costs the same on a menu of any size. */
+export async function loadOutline(
+  scope: Scope,
+): Promise<Outline & Pick<Catalog, 'version'>> {
   // The version is read first: if a write lands meanwhile, this copy counts as the older one.
   const row = await restaurantRow(scope);
   return {
     version: row.menuVersion,
     restaurant: toRestaurant(row),
-    languages: await listLanguages(scope),
     categories: await listCategories(scope),
     timeSlots: await listTimeSlots(scope),
-    dishes: new Map((await listDishes(scope)).map((dish) => [dish.id, dish])),
     stock: await stockLevels(scope),
+  };
+}
+
+export async function loadCatalog(scope: Scope): Promise<Catalog> {
+  return {
+    ...(await loadOutline(scope)),
+    languages: await listLanguages(scope),
+    dishes: new Map((await listDishes(scope)).map((dish) => [dish.id, dish])),
     recentOrders: await countRecentOrders(scope),
   };
 }

@@ -1,21 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Dish, DishPatch, OptionGroup } from '@tableside/core/api';
-import { lowestUnitPrice } from '@tableside/core/options';
-import type { Texts } from '@tableside/core/translation';
+import { dishProblems } from '@tableside/core/dish-problems';
 import { newId } from '../db/columns';
-import { invalid, notFound } from '../http/api-error';
-import type { Catalog } from './catalog';
-
-export function assertNamed(
-  names: Texts,
-  defaultLang: string,
-  path: string,
-): void {
-  if (!names[defaultLang])
-    throw invalid(
-      `${path}.${defaultLang}`,
-      `A name in the default language (${defaultLang}) is required.`,
-    );
-}
+import { notFound } from '../http/api-error';
+import type { Outline } from './catalog';
+import { assertNoProblem } from './edit-rules';
 
 export function blankDish(categoryId: string, sort: number): Dish {
   return {
@@ -89,12 +78,30 @@ export function patchedDish(
   };
 }
 
+/** A dish of its own, with new ids and no ratings. */
+export function copiedDish(dish: Dish, categoryId: string): Dish {
+  const { id, ratingAvg, ratingCount, rev } = blankDish(categoryId, dish.sort);
+  const copy = { ...dish, id, categoryId, ratingAvg, ratingCount, rev };
+  return patchedDish(
+    { ...copy, optionGroups: [] },
+    { optionGroups: dish.optionGroups },
+  );
+}
+
+export function differOnlyInAvailability(
+  before: OptionGroup[],
+  after: OptionGroup[],
+): boolean {
+  const allAvailable = (groups: OptionGroup[]) =>
+    groups.map((group) => ({
+      ...group,
+      choices: group.choices.map((choice) => ({ ...choice, available: true })),
+    }));
+  return isDeepStrictEqual(allAvailable(before), allAvailable(after));
+}
+
 /** The rules that need the rest of the restaurant's menu. */
-export function assertValidDish(
-  dish: Dish,
-  catalog: Pick<Catalog, 'restaurant' | 'categories' | 'timeSlots' | 'stock'>,
-): void {
-  const { defaultLang } = catalog.restaurant;
+export function assertValidDish(dish: Dish, catalog: Outline): void {
   if (!catalog.categories.some(({ id }) => id === dish.categoryId))
     throw notFound('category');
   if (
@@ -105,20 +112,5 @@ export function assertValidDish(
     throw notFound('time slot');
   if (!dish.stockLinks.every((link) => catalog.stock.has(link.stockItemId)))
     throw notFound('stock item');
-  assertNamed(dish.names, defaultLang, 'names');
-  dish.optionGroups.forEach((group, g) => {
-    assertNamed(group.names, defaultLang, `optionGroups.${g}.names`);
-    group.choices.forEach((choice, c) =>
-      assertNamed(
-        choice.names,
-        defaultLang,
-        `optionGroups.${g}.choices.${c}.names`,
-      ),
-    );
-  });
-  if (lowestUnitPrice(dish) < 0)
-    throw invalid(
-      'priceMinor',
-      'With its cheapest options this dish would cost less than nothing.',
-    );
+  assertNoProblem(dishProblems(dish, catalog.restaurant.defaultLang));
 }

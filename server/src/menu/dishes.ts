@@ -43,15 +43,32 @@ function toRow(
   };
 }
 
-export async function listDishes({ db, restaurantId }: Scope): Promise<Dish[]> {
-  const rows = await db
+/** The restaurant's dishes, or those of one category, in menu order. */
+export async function listDishes(
+  { db, restaurantId }: Scope,
+  categoryId?: string,
+): Promise<Dish[]> {
+  const all = db
     .selectFrom('dishes')
     .selectAll()
     .where('restaurantId', '=', restaurantId)
     .orderBy('sort')
-    .orderBy('id')
-    .execute();
-  return rows.map(toDish);
+    .orderBy('id');
+  const query = categoryId ? all.where('categoryId', '=', categoryId) : all;
+  return (await query.execute()).map(toDish);
+}
+
+/** The place after a category's last dish. */
+export async function nextDishSort(
+  { db }: Scope,
+  categoryId: string,
+): Promise<number> {
+  const last = await db
+    .selectFrom('dishes')
+    .select(({ fn }) => fn.max('sort').as('sort'))
+    .where('categoryId', '=', categoryId)
+    .executeTakeFirst();
+  return (last?.sort ?? -1) + 1;
 }
 
 export async function findDish(scope: Scope, id: string): Promise<Dish> {

@@ -1,4 +1,5 @@
 import type { Dish, DishChoice, Menu, MenuDish } from '@tableside/core/api';
+import { SHIPPED_LANGS } from '@tableside/core/guest-texts/catalogue';
 import { DAY_MS } from '@tableside/core/local-time';
 import { nextSlotChange } from '@tableside/core/slot-schedule';
 import {
@@ -6,6 +7,7 @@ import {
   matchLang,
   pickList,
   pickText,
+  type Texts,
 } from '@tableside/core/translation';
 import { servingsLeft, whyHidden } from '@tableside/core/visibility';
 import { toIso } from '../db/columns';
@@ -22,6 +24,18 @@ export function servedLang(
     .map(({ code }) => code);
   if (offered.includes(wishes)) return wishes;
   return matchLang(wishes.split(','), offered) ?? restaurant.defaultLang;
+}
+
+/** The default language's wording is a fallback only where the app ships none in the guest's. */
+function ownWording({ languages, restaurant }: Catalog, lang: string): Texts {
+  const last = matchLang([lang], SHIPPED_LANGS) ? lang : restaurant.defaultLang;
+  return fallbackChain(lang, last).reduce<Texts>(
+    (nearer, code) => ({
+      ...languages.find((language) => language.code === code)?.uiTexts,
+      ...nearer,
+    }),
+    {},
+  );
 }
 
 function translateDish(
@@ -113,7 +127,7 @@ export function buildMenu(catalog: Catalog, lang: string, at: number): Menu {
     languages: languages
       .filter(({ enabled }) => enabled)
       .map(({ code, name }) => ({ code, name })),
-    uiTexts: languages.find(({ code }) => code === lang)?.uiTexts ?? {},
+    uiTexts: ownWording(catalog, lang),
     openSlots: timeSlots
       .filter(({ id }) => moment.openSlotIds.has(id))
       .map(({ name, names, end }) => ({

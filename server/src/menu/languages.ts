@@ -1,10 +1,10 @@
 import type { Language } from '@tableside/core/api';
 import { LIMITS } from '@tableside/core/limits';
-import type { Texts } from '@tableside/core/translation';
-import { fromJson, toJson } from '../db/columns';
+import { canonicalLang, type Texts } from '@tableside/core/translation';
+import { fromJson, toFlag, toJson } from '../db/columns';
 import { assertRoom, type Scope } from '../db/owned';
 import type { Tx } from '../db/writer';
-import { conflict } from '../http/api-error';
+import { conflict, notFound } from '../http/api-error';
 import { menuChanged } from '../live/announce';
 
 export type LanguageWithTexts = Language & { uiTexts: Texts };
@@ -61,4 +61,33 @@ export async function addLanguage(
   }
   await menuChanged(tx);
   return { restaurantId, code, name, enabled: true };
+}
+
+export async function findLanguage(
+  scope: Scope,
+  typedCode: string,
+): Promise<LanguageWithTexts> {
+  const languages = await listLanguages(scope);
+  const wanted = canonicalLang(typedCode);
+  const language = languages.find(({ code }) => code === wanted);
+  if (!language) throw notFound('language');
+  return language;
+}
+
+/** Sets the fields that are given. Follow it with `menuChanged`. */
+export async function updateLanguage(
+  tx: Tx,
+  code: string,
+  { name, enabled, uiTexts }: Partial<LanguageWithTexts>,
+): Promise<void> {
+  await tx.db
+    .updateTable('languages')
+    .set({
+      name,
+      enabled: enabled === undefined ? undefined : toFlag(enabled),
+      uiTexts: uiTexts && toJson(uiTexts),
+    })
+    .where('restaurantId', '=', tx.restaurantId)
+    .where('code', '=', code)
+    .execute();
 }

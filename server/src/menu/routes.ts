@@ -1,15 +1,24 @@
 import { assertRole } from '../http/access';
 import { negotiate } from '../http/compressed';
 import type { Routes } from '../http/router';
-import { addCategory, listCategories } from './categories';
+import { categoryRoutes } from './category-routes';
 import { dishRoutes } from './dish-routes';
 import { buildMenu, currentMenu, servedLang } from './guest-menu';
-import { addLanguage, listLanguages } from './languages';
+import { describeVisibility } from './hidden-dishes';
+import { languageRoutes } from './language-routes';
 import { photoRoutes } from './photos';
-import { addTimeSlot, listTimeSlots } from './time-slots';
+import { timeSlotRoutes } from './time-slot-routes';
+
+const PARTS = [
+  categoryRoutes,
+  dishRoutes,
+  languageRoutes,
+  photoRoutes,
+  timeSlotRoutes,
+];
 
 export const menuRoutes: Routes = (route, services, app) => {
-  const { db, write, catalogs, clock } = services;
+  const { db, catalogs, clock } = services;
 
   route('GET /menu', async ({ caller, query, request, reply }) => {
     const catalog = await catalogs.get(caller.restaurantId);
@@ -28,29 +37,14 @@ export const menuRoutes: Routes = (route, services, app) => {
     return buildMenu(catalog, lang, Date.parse(query.at));
   });
 
-  route('GET /languages', ({ caller: { restaurantId } }) =>
-    listLanguages({ db, restaurantId }),
-  );
-  route('POST /languages', ({ caller, body }) =>
-    write(caller.restaurantId, (tx) => addLanguage(tx, body)),
-  );
-
-  route('GET /categories', ({ caller: { restaurantId } }) =>
-    listCategories({ db, restaurantId }),
-  );
-  route('POST /categories', ({ caller, body }) =>
-    write(caller.restaurantId, async (tx) =>
-      addCategory(tx, await catalogs.within(tx), body),
+  route('GET /menu/visibility', async ({ caller: { restaurantId }, query }) =>
+    describeVisibility(
+      { db, restaurantId },
+      await catalogs.get(restaurantId),
+      clock(),
+      query.local,
     ),
   );
 
-  route('GET /time-slots', ({ caller: { restaurantId } }) =>
-    listTimeSlots({ db, restaurantId }),
-  );
-  route('POST /time-slots', ({ caller, body }) =>
-    write(caller.restaurantId, (tx) => addTimeSlot(tx, body)),
-  );
-
-  dishRoutes(route, services, app);
-  photoRoutes(route, services, app);
+  for (const register of PARTS) register(route, services, app);
 };

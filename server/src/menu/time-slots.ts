@@ -1,10 +1,15 @@
-import type { Received, TimeSlot } from '@tableside/core/api';
-import { LIMITS } from '@tableside/core/limits';
+import type { TimeSlot } from '@tableside/core/api';
 import type { Texts } from '@tableside/core/translation';
-import { fromJson, newId, toJson } from '../db/columns';
-import { assertRoom, type Scope } from '../db/owned';
+import { fromJson, toJson } from '../db/columns';
+import type { TimeSlotRow } from '../db/migrations/003-menu';
+import { ownedRow, type Scope } from '../db/owned';
 import type { Tx } from '../db/writer';
-import { menuChanged } from '../live/announce';
+
+const toTimeSlot = (row: TimeSlotRow): TimeSlot => ({
+  ...row,
+  names: fromJson(row.names),
+  days: fromJson(row.days),
+});
 
 export async function listTimeSlots({
   db,
@@ -17,28 +22,31 @@ export async function listTimeSlots({
     .orderBy('start')
     .orderBy('id')
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    names: fromJson(row.names),
-    days: fromJson(row.days),
-  }));
+  return rows.map(toTimeSlot);
 }
 
-export async function addTimeSlot(
-  tx: Tx,
-  { names = {}, ...input }: Received<'POST /time-slots', 'body'>,
+export async function findTimeSlot(
+  scope: Scope,
+  id: string,
 ): Promise<TimeSlot> {
-  await assertRoom(tx, 'time_slots', LIMITS.timeSlots, 'time slots');
-  const slot: TimeSlot = {
-    id: newId(),
-    restaurantId: tx.restaurantId,
-    names,
-    ...input,
-  };
-  await tx.db
-    .insertInto('time_slots')
-    .values({ ...slot, names: toJson<Texts>(names), days: toJson(slot.days) })
-    .execute();
-  await menuChanged(tx);
-  return slot;
+  return toTimeSlot(await ownedRow(scope, 'time_slots', id, 'time slot'));
+}
+
+/** Inserts or updates slots. Follow it with `menuChanged`. */
+export async function storeTimeSlots(
+  tx: Tx,
+  slots: readonly TimeSlot[],
+): Promise<void> {
+  for (const slot of slots) {
+    const row = {
+      ...slot,
+      names: toJson<Texts>(slot.names),
+      days: toJson(slot.days),
+    };
+    await tx.db
+      .insertInto('time_slots')
+      .values(row)
+      .onConflict((on) => on.column('id').doUpdateSet(row))
+      .execute();
+  }
 }

@@ -105,7 +105,7 @@ const OptionGroupInput = z
     },
   );
 
-const StockLinksInput = z
+export const StockLinksInput = z
   .array(
     z.object({
       stockItemId: Id,
@@ -119,9 +119,18 @@ const StockLinksInput = z
     'Link each stock item once.',
   );
 
+export const IngredientsInput = z
+  .array(text(LIMITS.nameLength))
+  .max(100, 'List at most 100 ingredients.')
+  .overwrite((list) => list.filter(Boolean));
+
 /** Zero and null both leave the field empty. */
 const optionalCount = (max: number) =>
-  z.int().min(0).max(max, `Use at most ${max}.`).nullish();
+  z
+    .int()
+    .min(0, 'This cannot be negative.')
+    .max(max, `Use at most ${max}.`)
+    .nullish();
 
 export const DishInput = z.object({
   categoryId: Id,
@@ -129,12 +138,7 @@ export const DishInput = z.object({
   priceMinor: PriceMinor,
   sort: z.int32().optional(),
   descriptions: perLanguage(text(LIMITS.descriptionLength)).optional(),
-  ingredients: perLanguage(
-    z
-      .array(text(LIMITS.nameLength))
-      .max(100)
-      .overwrite((list) => list.filter(Boolean)),
-  ).optional(),
+  ingredients: perLanguage(IngredientsInput).optional(),
   photoUrl: text(200).nullish(),
   avgCookMin: optionalCount(1440),
   servings: optionalCount(1000),
@@ -169,7 +173,7 @@ export const dishEndpoints = endpoints({
   },
   'PATCH /dishes/:id': {
     summary:
-      'Edit a dish. Chef and manager may set availability; back office and manager its stock links',
+      'Edit a dish. Chef and manager may set the availability of it or its choices; back office and manager its stock links',
     allow: ['admin', 'chef', 'manager', 'backoffice'],
     body: DishPatch,
     reply: Dish,

@@ -29,4 +29,21 @@ export const languageEndpoints = endpoints({
     reply: Language,
     status: 201,
   },
+  'PATCH /languages/:code': {
+    summary: 'Rename, enable or disable a language',
+    allow: ['admin'],
+    body: z
+      .object({ name: LanguageInput.shape.name, enabled: z.boolean() })
+      .partial(),
+    reply: Language,
+  },
+  'POST /languages/:code/default': {
+    summary:
+      'Make a language the default; texts that it lacks are copied from the old one',
+    allow: ['admin'],
+  },
+  'DELETE /languages/:code': {
+    summary: 'Delete a language and its translations',
+    allow: ['admin'],
+  },
 });
