@@ -1,3 +1,5 @@
+import type { BillLine, OrderItem } from './api';
+
 export interface TaxRule {
   /** The rate in thousandths of a percent: 8.2% is 8200. */
   taxThousandths: number;
@@ -38,3 +40,23 @@ export function billAmounts(
     totalMinor: tax.pricesIncludeTax ? net : net + taxMinor,
   };
 }
+
+/** One line for each dish, set of options and price, in the order first sent. Cancelled items have none. */
+export function billLines(items: readonly OrderItem[]): BillLine[] {
+  const lines = new Map<string, BillLine>();
+  for (const item of items) {
+    if (item.status === 'cancelled') continue;
+    const { id, name, names, choices, qty, unitPriceMinor } = item;
+    const key = [item.dishId, name, unitPriceMinor, ...item.choiceIds].join();
+    const alike = lines.get(key);
+    if (alike) alike.qty += qty;
+    else lines.set(key, { id, name, names, choices, qty, unitPriceMinor });
+  }
+  return [...lines.values()];
+}
+
+/** The cards that `CARD_GATEWAY=test` knows. */
+export const TEST_CARDS = {
+  approved: 'test-approved',
+  declined: 'test-declined',
+} as const;

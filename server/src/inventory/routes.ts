@@ -1,27 +1,18 @@
-import type { StockItem } from '@tableside/core/api';
 import { LIMITS } from '@tableside/core/limits';
-import { fromThousandths, toThousandths } from '@tableside/core/thousandths';
+import { toThousandths } from '@tableside/core/thousandths';
 import { newId } from '../db/columns';
-import type { StockItemRow } from '../db/migrations/006-inventory';
 import { assertRoom } from '../db/owned';
+import { answerOnce, created, replyWith } from '../http/idempotency';
 import type { Routes } from '../http/router';
-import { menuChanged, topicChanged } from '../live/announce';
+import { listPurchases, recordPurchase } from './purchases';
+import {
+  deleteStockItem,
+  editStockItem,
+  stockEdited,
+  toStockItem,
+} from './stock-items';
 
-function toStockItem({
-  onHand,
-  reserved,
-  reorderLevel,
-  ...row
-}: StockItemRow): StockItem {
-  return {
-    ...row,
-    qty: fromThousandths(onHand),
-    reservedQty: fromThousandths(reserved),
-    reorderLevel: fromThousandths(reorderLevel),
-  };
-}
-
-export const inventoryRoutes: Routes = (route, { db, write }) => {
+export const inventoryRoutes: Routes = (route, { db, write, catalogs }) => {
   route('GET /stock-items', async ({ caller }) => {
     const rows = await db
       .selectFrom('stock_items')
@@ -46,9 +37,31 @@ export const inventoryRoutes: Routes = (route, { db, write }) => {
           reorderLevel: toThousandths(reorderLevel),
         };
         await tx.db.insertInto('stock_items').values(row).execute();
-        topicChanged(tx, 'stock');
-        await menuChanged(tx);
+        await stockEdited(tx);
         return toStockItem(row);
       }),
   );
+
+  route('PATCH /stock-items/:id', ({ caller, params, body }) =>
+    write(caller.restaurantId, (tx) => editStockItem(tx, params.id, body)),
+  );
+
+  route('DELETE /stock-items/:id', ({ caller, params }) =>
+    write(caller.restaurantId, async (tx) =>
+      deleteStockItem(tx, await catalogs.within(tx), params.id),
+    ),
+  );
+
+  route('GET /purchases', ({ caller: { restaurantId }, query }) =>
+    listPurchases({ db, restaurantId }, query.before),
+  );
+
+  route('POST /purchases', async ({ caller, body, key, reply }) => {
+    const answer = await write(caller.restaurantId, (tx) =>
+      answerOnce(tx, { tokenId: caller.tokenId, key }, body, async () =>
+        created(await recordPurchase(tx, caller.userId, body)),
+      ),
+    );
+    return replyWith(reply, answer);
+  });
 };

@@ -64,7 +64,7 @@ function crossesAServing(
   return state(before) !== state(after);
 }
 
-/** The one way to change stock. Menus refresh only if a guest would see a difference. */
+/** For stock that orders move. Menus refresh only if a guest would see a difference. */
 export async function storeStockLevels(
   tx: Tx,
   dishes: Iterable<Dish>,

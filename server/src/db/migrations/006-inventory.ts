@@ -1,5 +1,6 @@
 import type { SchemaModule } from 'kysely';
-import { belongsTo, primary, required } from '../columns';
+import type { Purchase } from '@tableside/core/api';
+import { belongsTo, primary, required, type Json } from '../columns';
 
 export interface StockItemRow {
   id: string;
@@ -12,7 +13,18 @@ export interface StockItemRow {
   reorderLevel: number;
 }
 
+export interface PurchaseRow {
+  id: string;
+  restaurantId: string;
+  supplier: string;
+  date: string;
+  lines: Json<Purchase['lines']>;
+  createdBy: string;
+  createdAt: number;
+}
+
 export interface InventoryTables {
+  purchases: PurchaseRow;
   stock_items: StockItemRow;
 }
 
@@ -31,5 +43,21 @@ export async function up(schema: SchemaModule): Promise<void> {
     .createIndex('stock_items_by_restaurant')
     .on('stock_items')
     .columns(['restaurantId'])
+    .execute();
+
+  await schema
+    .createTable('purchases')
+    .addColumn('id', 'text', primary)
+    .addColumn('restaurantId', 'text', belongsTo('restaurants'))
+    .addColumn('supplier', 'text', required)
+    .addColumn('date', 'text', required)
+    .addColumn('lines', 'text', required)
+    .addColumn('createdBy', 'text', required)
+    .addColumn('createdAt', 'bigint', required)
+    .execute();
+  await schema
+    .createIndex('purchases_by_restaurant')
+    .on('purchases')
+    .columns(['restaurantId', 'id'])
     .execute();
 }

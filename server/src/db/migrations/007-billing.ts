@@ -1,4 +1,5 @@
 import { sql, type SchemaModule } from 'kysely';
+import type { Payment } from '@tableside/core/api';
 import { belongsTo, primary, required, type Flag } from '../columns';
 
 export interface BillRow {
@@ -15,8 +16,25 @@ export interface BillRow {
   paidAt: number | null;
 }
 
+export interface PaymentRow {
+  id: string;
+  restaurantId: string;
+  sessionId: string;
+  billId: string;
+  method: Payment['method'];
+  status: Payment['status'];
+  amountMinor: number;
+  tenderedMinor: number;
+  providerRef: string | null;
+  reason: string | null;
+  /** The member of staff; null when a guest paid by gateway. */
+  takenBy: string | null;
+  createdAt: number;
+}
+
 export interface BillingTables {
   bills: BillRow;
+  payments: PaymentRow;
 }
 
 export async function up(schema: SchemaModule): Promise<void> {
@@ -50,5 +68,39 @@ export async function up(schema: SchemaModule): Promise<void> {
     .createIndex('bills_by_paid_time')
     .on('bills')
     .columns(['restaurantId', 'paidAt'])
+    .execute();
+
+  await schema
+    .createTable('payments')
+    .addColumn('id', 'text', primary)
+    .addColumn('restaurantId', 'text', belongsTo('restaurants'))
+    .addColumn('sessionId', 'text', belongsTo('sessions'))
+    .addColumn('billId', 'text', belongsTo('bills'))
+    .addColumn('method', 'text', required)
+    .addColumn('status', 'text', required)
+    .addColumn('amountMinor', 'bigint', required)
+    .addColumn('tenderedMinor', 'bigint', required)
+    .addColumn('providerRef', 'text')
+    .addColumn('reason', 'text')
+    .addColumn('takenBy', 'text')
+    .addColumn('createdAt', 'bigint', required)
+    .execute();
+  await schema
+    .createIndex('payments_by_bill')
+    .on('payments')
+    .column('billId')
+    .execute();
+  await schema
+    .createIndex('payments_one_per_bill')
+    .on('payments')
+    .column('billId')
+    .unique()
+    .where(sql.ref('status'), '!=', 'failed')
+    .execute();
+  await schema
+    .createIndex('payments_pending')
+    .on('payments')
+    .column('sessionId')
+    .where(sql.ref('status'), '=', 'pending')
     .execute();
 }
