@@ -4,12 +4,16 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { BackButton } from './BackButton';
 import { layout } from './layout';
 import { Text } from './Text';
 import { useSurface } from './Theme';
+
+/** Below this height, as on a zoomed page or a phone on its side, a fixed footer would hide the content. */
+const SHORT_WINDOW = 520;
 
 interface Props {
   title: string;
@@ -34,6 +38,8 @@ export function Page({
   children,
 }: Props) {
   const column = [styles.column, { maxWidth }];
+  const short = useWindowDimensions().height < SHORT_WINDOW;
+  const footerScrolls = scroll && short;
   const header = (
     <View style={styles.header}>
       <View style={[layout.row, layout.shrink]}>
@@ -58,6 +64,7 @@ export function Page({
         >
           {header}
           {children}
+          {footerScrolls && footer}
         </ScrollView>
       ) : (
         <View style={[column, styles.fixed]}>
@@ -65,7 +72,7 @@ export function Page({
           {children}
         </View>
       )}
-      {!!footer && (
+      {!!footer && !footerScrolls && (
         <View style={styles.footer}>
           <View style={column}>{footer}</View>
         </View>

@@ -8,6 +8,7 @@ export const layout = StyleSheet.create({
   wrap: {
     flexDirection: 'row',
     alignItems: 'center',
+    alignContent: 'center',
     flexWrap: 'wrap',
     gap: space.sm,
   },

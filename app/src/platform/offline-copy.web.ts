@@ -6,8 +6,8 @@ const DELAY_MS = 3000;
 async function storeBuild(): Promise<void> {
   await navigator.serviceWorker.register('/service-worker.js');
   // Script names hold a hash of their contents, so they name the build.
-  const scripts = [...document.scripts].map(
-    (script) => new URL(script.src, location.href).pathname,
+  const scripts = [...document.scripts].flatMap(({ src }) =>
+    src ? new URL(src).pathname : [],
   );
   const build = scripts.find((path) => path.includes('/index-')) ?? '';
   const page = await fetch('/');
@@ -16,12 +16,13 @@ async function storeBuild(): Promise<void> {
 
   const cache = await caches.open(build);
   const store = async (url: string) => {
-    if (STATIC_PATH.test(new URL(url).pathname) && !(await cache.match(url)))
+    if (
+      STATIC_PATH.test(new URL(url, location.href).pathname) &&
+      !(await cache.match(url))
+    )
       await cache.add(url);
   };
-  await Promise.all(
-    [...document.scripts].map((script) => script.src && store(script.src)),
-  );
+  await Promise.all(scripts.map(store));
   await cache.put('/', page);
   new PerformanceObserver((list) => {
     void Promise.allSettled(

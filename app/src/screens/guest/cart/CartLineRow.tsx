@@ -55,15 +55,8 @@ export function CartLineRow({ allergies, ...checked }: Props) {
           <Text variant="secondary">{choiceNames.join(' · ')}</Text>
         )}
         {line.note !== '' && <Text variant="secondary">“{line.note}”</Text>}
-        {(problem || clashes.length > 0) && (
+        {clashes.length > 0 && (
           <View style={layout.wrap}>
-            {problem && (
-              <Badge
-                tone="cancelled"
-                icon={CircleAlert}
-                label={t(`excluded.${problem}`)}
-              />
-            )}
             {clashes.map((allergen) => (
               <Badge
                 key={allergen}
@@ -118,6 +111,13 @@ function LineControls({
 
   return (
     <View style={styles.controls}>
+      {problem && (
+        <Badge
+          tone="cancelled"
+          icon={CircleAlert}
+          label={t(`excluded.${problem}`)}
+        />
+      )}
       {(!problem || (problem === 'outOfStock' && line.qty > 1)) && (
         <Stepper
           name={name}
@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: 2 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   struck: { color: colors.secondary, textDecorationLine: 'line-through' },
-  controls: { ...layout.wrap, gap: 0, marginTop: 2 },
+  controls: { ...layout.wrap, gap: space.xs, marginTop: 2 },
   // The margin lines the last word up with the price above it.
   actions: {
     ...layout.wrap,

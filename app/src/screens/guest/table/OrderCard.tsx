@@ -102,8 +102,7 @@ function Timing({ sentAt, items }: { sentAt: string; items: OrderItem[] }) {
 function ItemRow({ item }: { item: OrderItem }) {
   const qtyName = useQtyName();
   const nameOf = useMenuName();
-  const details = item.choices.map((choice) => nameOf(choice.names));
-  if (item.note) details.push(`“${item.note}”`);
+  const choices = item.choices.map((choice) => nameOf(choice.names));
   return (
     <View role="listitem" style={layout.wrap}>
       <View style={styles.words}>
@@ -113,9 +112,10 @@ function ItemRow({ item }: { item: OrderItem }) {
         >
           {qtyName(item)}
         </Text>
-        {details.length > 0 && (
-          <Text variant="secondary">{details.join(' · ')}</Text>
+        {choices.length > 0 && (
+          <Text variant="secondary">{choices.join(' · ')}</Text>
         )}
+        {item.note !== '' && <Text variant="secondary">“{item.note}”</Text>}
       </View>
       <StatusBadge status={item.status} />
     </View>
