@@ -6,6 +6,8 @@ export type AmountProblem =
   | 'tooPrecise'
   | 'tooLarge';
 
+export type DecimalMark = '.' | ',';
+
 export type TypedAmount =
   | { ok: true; minor: number }
   | { ok: false; problem: AmountProblem; message: string };
@@ -15,7 +17,7 @@ const MESSAGES: Record<AmountProblem, string> = {
   notANumber: 'This is not an amount.',
   severalNumbers: 'This holds more than one number, so it is ambiguous.',
   ambiguousSeparator:
-    'This is ambiguous: the separator could mark thousands or decimals.',
+    'This is ambiguous: the separator could mark thousands or decimals. Leave out thousands separators.',
   tooPrecise: 'This has too many decimal places.',
   tooLarge: 'This amount is too large.',
 };
@@ -26,31 +28,48 @@ const refuse = (problem: AmountProblem): TypedAmount => ({
   message: MESSAGES[problem],
 });
 
+/** The zeros of the Arabic, Persian, Devanagari, Bengali and Thai figures all end in 0 or 6. */
+const OTHER_FIGURES =
+  /[\u0660-\u0669\u06f0-\u06f9\u0e50-\u0e59]|([\u0966-\u096f\u09e6-\u09ef])/g;
+
 function withAsciiFigures(text: string): string {
   return text
     .normalize('NFKC')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (figure) =>
-      String(figure.charCodeAt(0) % 16),
+    .replace(OTHER_FIGURES, (figure, indic?: string) =>
+      String((figure.charCodeAt(0) % 16) - (indic ? 6 : 0)),
     )
     .replace(/\u066b/g, '.')
     .replace(/[\u066c\u2019]/g, "'")
     .replace(/[\u2212\u2013]/g, '-')
-    .replace(/[\u200e\u200f\u061c]/g, '')
-    .trim();
+    .replace(/[\u200b-\u200f\u061c]/g, '')
+    .trim()
+    .replace(/^(\d+) ?€ ?(\d\d)$/, '$1,$2');
 }
 
 /** A leading separator counts only when it is not the full stop of "Rs.50". */
 const NUMBER = /(?:(?<!\p{L})[.,])?\d+(?:[.,' ]\d+)*/gu;
 /** 1,250,000 and the Indian 12,50,000, with one kind of separator throughout. */
 const GROUPED = /^[1-9]\d{0,2}([.,' ])(?:\d{2,3}\1)*\d{3}$/;
-/** "25k" and "10%" would change meaning if their suffix were dropped like a currency sign. */
-const SCALED = /\d ?(?:k|m|rb|mil|万|千|%)(?![\p{L}.])/iu;
+/** "25k", "50p" and "10%" would change meaning if their suffix were dropped like a currency sign. */
+const SCALED =
+  /\d ?(?:k|m|rb|ribu|mil|mila|тыс|万|萬|千|만|천|角|%|¢|p|c|ct|cents?)(?!\p{L}|\.\p{L})/iu;
+
+/** The mark that a text shows to be its decimal one, as "8,90" and "1.250.000" both do a comma. */
+export function decimalMarkIn(typed: string): DecimalMark | undefined {
+  const [number = ''] = withAsciiFigures(typed).match(NUMBER) ?? [];
+  if (/,\d\d?$|\.\d{3}[.,]/.test(number)) return ',';
+  return /\.\d\d?$|,\d{3}[.,]/.test(number) ? '.' : undefined;
+}
 
 /**
  * Reads an amount as people type it ("12,50", "$1,250.00", "55 Kč") into whole units of
- * 10^-digits, without passing through a float.
+ * 10^-digits, without passing through a float. `decimalMark` matters only to the likes of "1.250".
  */
-export function parseAmount(typed: string, digits: number): TypedAmount {
+export function parseAmount(
+  typed: string,
+  digits: number,
+  decimalMark?: DecimalMark,
+): TypedAmount {
   const text = withAsciiFigures(typed);
   if (text === '') return refuse('empty');
   const [match, another] = text.matchAll(NUMBER);
@@ -61,11 +80,13 @@ export function parseAmount(typed: string, digits: number): TypedAmount {
   let whole = number;
   let fraction = '';
   if (GROUPED.test(number)) {
-    if (digits >= 3 && /^\d+[.,]\d{3}$/.test(number)) {
-      // With three decimals a point is the decimal mark, as we write it ourselves; a comma could be either.
-      if (number.includes(',')) return refuse('ambiguousSeparator');
-      [whole = '', fraction = ''] = number.split('.');
-    }
+    const loneMark = /^\d+([.,])\d{3}$/.exec(number)?.[1];
+    // With three decimals a point is the decimal mark, as we write it ourselves.
+    const mark =
+      decimalMark ?? (digits >= 3 && loneMark === '.' ? '.' : undefined);
+    if (loneMark && !mark && digits > 0) return refuse('ambiguousSeparator');
+    if (mark && loneMark === mark)
+      [whole = '', fraction = ''] = number.split(mark);
   } else {
     const parts = /^(.*)([.,])(\d+)$/.exec(number);
     if (parts) [, whole = '', , fraction = ''] = parts;

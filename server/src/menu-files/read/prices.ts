@@ -1,0 +1,118 @@
+import type { Restaurant } from '@tableside/core/api';
+import { currencyDigits } from '@tableside/core/currency';
+import { plainAmount } from '@tableside/core/money';
+import {
+  decimalMarkIn,
+  parseAmount,
+  type DecimalMark,
+} from '@tableside/core/typed-amount';
+import { quoted, RowError, type Problems } from '../problems';
+import type { Column } from './columns';
+import type { Row } from './row';
+import { phraseOf, phrases } from './words';
+
+/** Currencies with decimals on paper whose menus count in thousands: there "13.000" is never 13. */
+const COUNTED_IN_THOUSANDS =
+  'AMD ARS COP CRC HUF IDR IQD IRR KHR KZT LAK LBP MMK MNT NGN PKR TZS UZS'.split(
+    ' ',
+  );
+
+const CURRENCY_WORDS = new Set(
+  phrases(
+    'kč, zł, kr, ft, lei, лв, руб, р, грн, tl, rs, rp, rm, r, fr, s, q, bs, dh, le, us, ksh, euro, euros, dollars, pesos, đ, ج م, جنيه, ر س, ريال, د إ, درهم, 円, 元, 원, บาท',
+  ),
+);
+
+const opposite = (mark: string): DecimalMark => (mark === ',' ? '.' : ',');
+
+const signOf = (currency: string): string | undefined =>
+  new Intl.NumberFormat('en', {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'narrowSymbol',
+  })
+    .formatToParts(0)
+    .find(({ type }) => type === 'currency')?.value;
+
+/** Reads a file's prices, letting the plain ones settle what "1.250" means. */
+export class Prices {
+  /** Whether some price depended on the decimal mark. */
+  markMattered = false;
+  private readonly restaurant: Restaurant;
+  private readonly problems: Problems;
+  private readonly chosenMark: DecimalMark | undefined;
+  private readonly marksSeen: Set<DecimalMark | undefined>;
+  private readonly hasHundreds: boolean;
+  private readonly wordsSeen = new Set(['']);
+
+  constructor(
+    columns: Column[],
+    restaurant: Restaurant,
+    problems: Problems,
+    chosenMark?: DecimalMark,
+  ) {
+    const values = columns
+      .filter(({ field }) => field === 'price' || field === 'size')
+      .flatMap((column) => column.values);
+    this.restaurant = restaurant;
+    this.problems = problems;
+    this.chosenMark = chosenMark;
+    this.marksSeen = new Set(values.map(decimalMarkIn));
+    this.hasHundreds = values.some((value) => /^\D*[1-9]\d\d\D*$/.test(value));
+  }
+
+  read(row: Row, column: Column): number {
+    const cell = row.cells[column.index] ?? '';
+    const text = String(cell);
+    if (!text) throw new RowError('There is no price.');
+    const digits =
+      column.field === 'priceCents' ? 0 : this.restaurant.currencyDigits;
+    const amount = parseAmount(
+      text,
+      digits,
+      typeof cell === 'number' ? '.' : this.markFor(text, row.exact),
+    );
+    if (!amount.ok)
+      throw new RowError(
+        `The price ${quoted(text)} cannot be used. ${amount.message}`,
+      );
+    this.noteWords(row, text, amount.minor);
+    return amount.minor;
+  }
+
+  private markFor(text: string, exported: boolean): DecimalMark | undefined {
+    const mark = /^\D*[1-9]\d{0,2}([.,])\d{3}\D*$/.exec(text)?.[1];
+    if (!mark) return undefined;
+    this.markMattered = true;
+    if (this.chosenMark || exported) return this.chosenMark;
+    const { currency, currencyDigits: digits } = this.restaurant;
+    const inThousands =
+      COUNTED_IN_THOUSANDS.includes(currency) ||
+      (digits < 3 &&
+        !this.marksSeen.has(opposite(opposite(mark))) &&
+        (this.marksSeen.has(opposite(mark)) || this.hasHundreds));
+    return inThousands ? opposite(mark) : undefined;
+  }
+
+  /** Says once that a word or sign beside the figures, such as "from" or a foreign "$", was dropped. */
+  private noteWords(row: Row, text: string, minor: number): void {
+    const sign = /\p{Sc}/u.exec(text.normalize('NFKC'))?.[0] ?? '';
+    const words = phraseOf(text.replace(/\p{Nd}/gu, ''));
+    if (this.wordsSeen.has(sign + words)) return;
+    this.wordsSeen.add(sign + words);
+    const { currency, currencyDigits: digits } = this.restaurant;
+    const code = words.toUpperCase();
+    const reading = `${quoted(text)} and prices like it are read as`;
+    const amount = `${plainAmount(minor, digits)} ${currency}`;
+    if (
+      (sign && !signOf(currency)?.includes(sign)) ||
+      (code !== currency && currencyDigits(code) !== undefined)
+    )
+      this.problems.note(
+        row.place,
+        `${reading} ${amount}, the restaurant’s currency. Nothing is converted.`,
+      );
+    else if (words && code !== currency && !CURRENCY_WORDS.has(words))
+      this.problems.note(row.place, `${reading} plain amounts: ${amount}.`);
+  }
+}

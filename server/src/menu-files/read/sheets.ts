@@ -1,0 +1,77 @@
+import { detect } from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { unguarded } from '../formula-guard';
+import { invalid, tooLarge } from '../../http/api-error';
+import { isFilled, type Cell, type Sheet } from './cell';
+import { findHeader, ROWS_SEARCHED_FOR_HEADER } from './header';
+import { isWorkbook, readWorkbook } from './workbook';
+
+const MOST_ROWS = 60_000;
+const MOST_COLUMNS = 300;
+const SEPARATORS = [',', ';', '\t', '|'];
+
+/** The separator that brings out a menu's header. Counting separators is misled by titles and by "7,50". */
+function separatorOf(text: string): string | undefined {
+  const [best] = SEPARATORS.map((delimiter) => ({
+    delimiter,
+    known: findHeader(
+      Papa.parse<string[]>(text, {
+        delimiter,
+        preview: ROWS_SEARCHED_FOR_HEADER,
+      }).data,
+    ).known,
+  })).sort((a, b) => b.known - a.known);
+  return best?.known ? best.delimiter : undefined;
+}
+
+function readText(bytes: Buffer, encoding: string): Cell[][] {
+  if (!iconv.encodingExists(encoding))
+    throw invalid(
+      'encoding',
+      `Text in ${String(encoding)} cannot be read. Save the file as “CSV UTF-8” or .xlsx.`,
+    );
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  if (text.includes('\0') || text.startsWith('%PDF'))
+    throw invalid(
+      'file',
+      'This is not a CSV, TSV or XLSX file. Save it from your spreadsheet as .xlsx or “CSV UTF-8”.',
+    );
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter: separatorOf(text),
+    newline: '\n',
+    preview: MOST_ROWS + 1,
+  });
+  const broken = errors.find(({ type }) => type === 'Quotes');
+  if (broken)
+    throw invalid(
+      'file',
+      `Row ${(broken.row ?? 0) + 1} has a quotation mark that is misplaced or never closed, so the rows after it cannot be told apart.`,
+    );
+  return data.map((row) => row.map((cell) => unguarded(cell.trim())));
+}
+
+/** The sheets that hold anything, and the encoding of a text file. */
+export async function readSheets(
+  bytes: Buffer,
+  chosenEncoding?: string,
+): Promise<{ sheets: [Sheet, ...Sheet[]]; encoding: string | null }> {
+  const encoding = isWorkbook(bytes)
+    ? null
+    : chosenEncoding || (detect(bytes) ?? 'UTF-8');
+  const all = encoding
+    ? [{ name: '', rows: readText(bytes, encoding) }]
+    : await readWorkbook(bytes);
+  const rows = all.flatMap((sheet) => sheet.rows);
+  if (rows.length > MOST_ROWS)
+    throw tooLarge(
+      `The file has more than ${MOST_ROWS.toLocaleString('en')} rows.`,
+    );
+  if (rows.some((row) => row.findLastIndex(isFilled) >= MOST_COLUMNS))
+    throw tooLarge(`The file has more than ${MOST_COLUMNS} columns.`);
+  const [first, ...others] = all.filter((sheet) =>
+    sheet.rows.some((row) => row.some(isFilled)),
+  );
+  if (!first) throw invalid('file', 'The file is empty.');
+  return { sheets: [first, ...others], encoding };
+}

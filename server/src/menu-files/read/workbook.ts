@@ -1,0 +1,72 @@
+import { Unzip, UnzipInflate, unzipSync } from 'fflate';
+import readXlsx from 'read-excel-file/universal';
+import { ApiError, invalid, tooLarge } from '../../http/api-error';
+import type { Cell, Sheet } from './cell';
+
+const MOST_UNPACKED_MB = 60;
+const BYTES_PER_STEP = 4096;
+/** What a spreadsheet shows of a number; beyond it lies the noise of 8.9000000000000004. */
+const SHOWN_FIGURES = 15;
+
+export const isWorkbook = (bytes: Buffer): boolean =>
+  bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
+
+function sizeCounter(): (bytes: number) => void {
+  let total = 0;
+  return (bytes) => {
+    total += bytes;
+    if (total > MOST_UNPACKED_MB * 1024 * 1024)
+      throw tooLarge(
+        `The workbook unpacks to more than ${MOST_UNPACKED_MB} MB. Copy the menu into a new workbook, or save it as CSV.`,
+      );
+  };
+}
+
+/** Checks the sizes that the archive declares, then the real ones, since it may lie. */
+function assertModestSize(bytes: Buffer): void {
+  const declared = sizeCounter();
+  unzipSync(bytes, {
+    filter({ originalSize }) {
+      declared(originalSize);
+      return false;
+    },
+  });
+
+  const unpacked = sizeCounter();
+  const archive = new Unzip((entry) => {
+    entry.ondata = (error, chunk) => {
+      if (error) throw error;
+      unpacked(chunk.length);
+    };
+    entry.start();
+  });
+  archive.register(UnzipInflate);
+  for (let at = 0; at < bytes.length; at += BYTES_PER_STEP)
+    archive.push(bytes.subarray(at, at + BYTES_PER_STEP));
+}
+
+function toCell(value: unknown): Cell {
+  if (typeof value === 'number')
+    return Number(value.toPrecision(SHOWN_FIGURES));
+  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  return typeof value === 'string' || typeof value === 'boolean'
+    ? String(value)
+    : '';
+}
+
+export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  try {
+    assertModestSize(bytes);
+    const sheets = await readXlsx(new Uint8Array(bytes).buffer);
+    return sheets.map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.map((row) => row.map(toCell)),
+    }));
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    throw invalid(
+      'file',
+      'This file is damaged or is not an .xlsx workbook. Save it again from your spreadsheet as .xlsx or “CSV UTF-8”.',
+    );
+  }
+}
