@@ -1,4 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
+
+const serverUrl = process.env.SERVER_URL;
 
 const config: ExpoConfig = {
   name: 'Tableside',
@@ -6,7 +9,14 @@ const config: ExpoConfig = {
   scheme: 'tableside',
   version: '0.1.0',
   userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: 'app.tableside', supportsTablet: true },
+  ios: {
+    bundleIdentifier: 'app.tableside',
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        "The restaurant's server may be on this network.",
+    },
+  },
   android: { package: 'app.tableside' },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
@@ -31,7 +41,16 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { serverUrl: process.env.SERVER_URL },
+  extra: { serverUrl },
 };
 
-export default config;
+/** Android refuses plain http unless told, and a restaurant's own network often has nothing else. */
+const allowPlainHttp = (base: ExpoConfig) =>
+  withAndroidManifest(base, (mod) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$[
+      'android:usesCleartextTraffic'
+    ] = 'true';
+    return mod;
+  });
+
+export default serverUrl?.startsWith('http:') ? allowPlainHttp(config) : config;

@@ -1,5 +1,5 @@
 import { colors, sizes, space, widths } from '@tableside/design';
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -38,6 +38,9 @@ export function Page({
   children,
 }: Props) {
   const column = [styles.column, { maxWidth }];
+  const frame = useRef<View>(null);
+  // KeyboardAvoidingView takes itself to start at the top of the window, but bars stand above it.
+  const [top, setTop] = useState(0);
   const short = useWindowDimensions().height < SHORT_WINDOW;
   const footerScrolls = scroll && short;
   const header = (
@@ -52,32 +55,39 @@ export function Page({
     </View>
   );
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <View
+      ref={frame}
+      onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}
       style={[layout.fill, { backgroundColor: useSurface().page }]}
     >
-      {scroll ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[column, styles.scrolling]}
-        >
-          {header}
-          {children}
-          {footerScrolls && footer}
-        </ScrollView>
-      ) : (
-        <View style={[column, styles.fixed]}>
-          {header}
-          {children}
-        </View>
-      )}
-      {!!footer && !footerScrolls && (
-        <View style={styles.footer}>
-          <View style={column}>{footer}</View>
-        </View>
-      )}
-    </KeyboardAvoidingView>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={top}
+        style={layout.fill}
+      >
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.scrolling]}
+          >
+            {header}
+            {children}
+            {footerScrolls && footer}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fixed]}>
+            {header}
+            {children}
+          </View>
+        )}
+        {!!footer && !footerScrolls && (
+          <View style={styles.footer}>
+            <View style={column}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 

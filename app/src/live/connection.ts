@@ -1,10 +1,12 @@
 import type { LiveFrame } from '@tableside/core/live';
+import { isFinalRefusal } from '../services/api-error';
 import {
   createClient,
   type ClientOptions,
   type Request,
 } from '../services/client';
 import { createQueryClient } from '../services/query-client';
+import { keys } from '../services/query-keys';
 import { applyFrame, type FrameTargets } from './frame-effects';
 import { createItemCache } from './item-cache';
 import { createRefresher } from './refresher';
@@ -57,7 +59,14 @@ export function createConnection(options: ConnectionOptions) {
     url: `${serverUrl.replace(/^http/, 'ws')}/live?token=${encodeURIComponent(token)}`,
     WebSocket: options.WebSocket,
     timing: options.timing,
-    catchUp: refresher.refreshAll,
+    async catchUp() {
+      await refresher.refreshAll();
+      // A queue that could not be fetched must not pass for a live one.
+      return queryClient
+        .getQueryCache()
+        .findAll({ queryKey: keys.orderItems, type: 'active' })
+        .every(({ state }) => !state.error || isFinalRefusal(state.error));
+    },
     // Requests decide whether the token is dead: a 401 on any of them signs out.
     onRefused: () => void refresher.refreshAll(),
     onFrame(frame) {

@@ -5,7 +5,7 @@ import { createSocket, type WireClass } from './socket';
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-function start(catchUp = vi.fn(async () => {})) {
+function start(catchUp = vi.fn(async () => true)) {
   const wires: FakeWire[] = [];
   class FakeWire extends EventTarget {
     openedAt = Date.now();
@@ -39,16 +39,23 @@ function start(catchUp = vi.fn(async () => {})) {
 }
 
 test('it is live only once what was missed has been fetched', async () => {
-  let caughtUp = () => {};
+  let caughtUp: (done: boolean) => void = () => {};
   const { socket, wires } = start(
-    vi.fn(() => new Promise<void>((done) => (caughtUp = done))),
+    vi.fn(() => new Promise<boolean>((done) => (caughtUp = done))),
   );
   wires[0]?.beat();
   await vi.advanceTimersByTimeAsync(100);
   expect(socket.status.get()).toBe('connecting');
-  caughtUp();
+  caughtUp(true);
   await vi.advanceTimersByTimeAsync(0);
   expect(socket.status.get()).toBe('live');
+});
+
+test('it is offline while what was missed cannot be fetched', async () => {
+  const { socket, wires } = start(vi.fn(async () => false));
+  wires[0]?.beat();
+  await vi.advanceTimersByTimeAsync(500);
+  expect([socket.status.get(), wires.length]).toEqual(['offline', 2]);
 });
 
 test('heartbeats keep it live, and silence ends it within 15 s', async () => {

@@ -39,8 +39,8 @@ interface SocketOptions {
   url: string;
   WebSocket: WireClass;
   onFrame: (frame: LiveFrame) => void;
-  /** Fetches what happened while no socket was open. */
-  catchUp: () => Promise<void>;
+  /** Fetches what happened while no socket was open, and tells whether it could. */
+  catchUp: () => Promise<boolean>;
   onRefused: () => void;
   timing?: SocketTiming;
 }
@@ -89,8 +89,12 @@ export function createSocket({ timing = TIMING, ...options }: SocketOptions) {
       if (heard) return;
       // The first frame, not the upgrade, shows that the server has accepted the token.
       heard = true;
-      failures = 0;
-      void options.catchUp().then(() => wire === mine && status.set('live'));
+      void options.catchUp().then((caughtUp) => {
+        if (wire !== mine) return;
+        if (!caughtUp) return retryLater();
+        failures = 0;
+        status.set('live');
+      });
     });
     mine.addEventListener('close', ({ code }) => {
       if (wire !== mine) return;

@@ -25,7 +25,7 @@ import { MenuScreen } from '../screens/guest/menu/MenuScreen';
 import { TableScreen } from '../screens/guest/table/TableScreen';
 import { VisitEnded } from '../screens/guest/table/VisitEnded';
 import { ConnectionProvider } from '../services/ConnectionProvider';
-import { expireVisit, useVisit, type Visit } from '../services/credentials';
+import { useVisit, type Visit } from '../services/credentials';
 import { useCurrentSession } from '../services/reads';
 import { seedVisit } from '../services/visit';
 import { carts } from '../store/carts';
@@ -47,7 +47,7 @@ export function GuestApp() {
       caller={{
         ...visit,
         side: 'guest',
-        onSignedOut: expireVisit,
+
         seed: seedVisit,
       }}
     >

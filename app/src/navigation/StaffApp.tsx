@@ -17,7 +17,7 @@ import { CashierBillScreen } from '../screens/cashier/CashierBillScreen';
 import { TapQueueProvider } from '../screens/kitchen/TapQueueProvider';
 import { NoRoleScreen } from '../screens/sign-in/NoRoleScreen';
 import { ConnectionProvider } from '../services/ConnectionProvider';
-import { signOut, useSignedIn } from '../services/credentials';
+import { useSignedIn } from '../services/credentials';
 import { useAccount } from '../services/reads';
 import { OrderForTable } from './OrderForTable';
 import { Redirect } from './Redirect';
@@ -34,7 +34,7 @@ export function StaffApp() {
   return (
     <ConnectionProvider
       key={identity.cacheId}
-      caller={{ ...identity, side: 'staff', onSignedOut: signOut }}
+      caller={{ ...identity, side: 'staff' }}
     >
       <SurfaceContext value="staff">
         <GestureHandlerRootView style={styles.page}>

@@ -7,12 +7,12 @@ import { createConnection, type Connection } from '../live/connection';
 import { ConnectionContext } from '../live/hooks';
 import { device } from '../platform/device';
 import { serverUrl } from '../platform/server-url';
-import type { Identity } from './credentials';
+import { dropToken, type Identity } from './credentials';
 import { persistQueries, type Side } from './query-persistence';
 
 interface Caller extends Identity {
   side: Side;
-  onSignedOut: () => void;
+
   /** Fills the new cache with what is already known. */
   seed?: (connection: Connection) => void;
 }
@@ -31,7 +31,7 @@ export function ConnectionProvider({ caller, children }: Props) {
       device,
       WebSocket,
       token: caller?.token,
-      onSignedOut: caller?.onSignedOut,
+      onSignedOut: () => caller && dropToken(caller.token),
     });
     caller?.seed?.(created);
     return created;

@@ -57,7 +57,10 @@ export function signOut(): void {
   void forgetQueries('staff');
 }
 
-export function expireVisit(): void {
+/** Acts on a 401. One that comes late, for a token since replaced, changes nothing. */
+export function dropToken(token: string): void {
+  if (storedAccount.get()?.token === token) signOut();
   const visit = storedVisit.get();
-  if (visit && !visit.expired) storedVisit.set({ ...visit, expired: true });
+  if (visit?.token === token && !visit.expired)
+    storedVisit.set({ ...visit, expired: true });
 }

@@ -38,11 +38,20 @@ export function persistQueries(
   side: Side,
   cacheId: string,
 ) {
-  const [stop, restored] = persistQueryClient({
+  let stopped = false;
+  const storage = {
+    getItem: (key: string) => AsyncStorage.getItem(key),
+    removeItem: (key: string) => AsyncStorage.removeItem(key),
+    // Writes are throttled, and a late one must not put a cache back after signing out.
+    setItem: async (key: string, value: string) => {
+      if (!stopped) await AsyncStorage.setItem(key, value);
+    },
+  };
+  const [unsubscribe, restored] = persistQueryClient({
     queryClient,
     buster: cacheId,
     persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
+      storage,
       key: storageKey(side),
       retry: removeOldestQuery,
     }),
@@ -50,7 +59,13 @@ export function persistQueries(
       shouldDehydrateQuery: (query) => isKept(query, queryClient),
     },
   });
-  return { stop, restored };
+  return {
+    restored,
+    stop() {
+      stopped = true;
+      unsubscribe();
+    },
+  };
 }
 
 export function forgetQueries(side: Side): Promise<void> {
