@@ -9,6 +9,9 @@ const HELP = `Usage: tableside [command]
   demo                   Run a furnished restaurant with one-tap sign-in
     --dir FOLDER           Where the demo keeps its data (default: demo-data)
     --reset                Start the demo afresh
+  backup [FILE]          Write all data, photos included, to one file; safe during service
+  restore FILE           Load a backup; stop the server first
+    --force                Replace existing data, keeping a copy of it
 
   -h, --help             Show this help
   -v, --version          Show the version
@@ -29,6 +32,7 @@ function readArguments() {
         version: { type: 'boolean', short: 'v' },
         dir: { type: 'string' },
         reset: { type: 'boolean' },
+        force: { type: 'boolean' },
       },
     });
   } catch (error) {
@@ -59,6 +63,16 @@ async function main(): Promise<void> {
       return (await import('./demo')).demo(
         values.dir ?? 'demo-data',
         values.reset ?? false,
+      );
+    case 'backup':
+      accept(1);
+      return (await import('./backups')).backupCommand(files[0]);
+    case 'restore':
+      accept(1, 'force');
+      if (!files[0]) throw misuse('Name the backup to restore.');
+      return (await import('./backups')).restoreCommand(
+        files[0],
+        values.force ?? false,
       );
     default:
       throw misuse(`There is no command "${command}".`);

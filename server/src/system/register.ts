@@ -29,6 +29,10 @@ export async function registerSystem(
   }
   if (webDir) await serveWebApp(app, webDir);
 
+  app.get('/openapi.json', { config: { allow: ['anyone'] } }, async () =>
+    (await import('./openapi')).describeApi(),
+  );
+
   const route = createRouter(app);
 
   route('GET /health', async () => {
