@@ -1,6 +1,9 @@
+import { whyHidden } from '@tableside/core/visibility';
 import { assertRole } from '../http/access';
+import { notFound } from '../http/api-error';
 import { negotiate } from '../http/compressed';
 import type { Routes } from '../http/router';
+import { momentAt } from './catalog';
 import { categoryRoutes } from './category-routes';
 import { dishRoutes } from './dish-routes';
 import { buildMenu, currentMenu, servedLang } from './guest-menu';
@@ -35,6 +38,15 @@ export const menuRoutes: Routes = (route, services, app) => {
       'Only an admin or a manager can preview another time.',
     );
     return buildMenu(catalog, lang, Date.parse(query.at));
+  });
+
+  route('GET /menu/dishes/:id/absence', async ({ caller, params }) => {
+    const catalog = await catalogs.get(caller.restaurantId);
+    const dish = catalog.dishes.get(params.id);
+    if (!dish) throw notFound('dish');
+    return {
+      reason: whyHidden(dish, momentAt(catalog, clock()))?.kind ?? null,
+    };
   });
 
   route('GET /menu/visibility', async ({ caller: { restaurantId }, query }) =>

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { EXCLUSION_REASONS } from '../order-line';
 import { ROLES } from '../roles';
 import { Dish, DishChoice } from './dishes';
 import { endpoints } from './endpoint';
@@ -83,5 +84,10 @@ export const menuEndpoints = endpoints({
         .optional(),
     }),
     reply: Menu,
+  },
+  'GET /menu/dishes/:id/absence': {
+    summary: 'Why the menu does not list a dish now',
+    allow: ['guest', ...ROLES],
+    reply: z.object({ reason: z.enum(EXCLUSION_REASONS).nullable() }),
   },
 });
