@@ -13,6 +13,7 @@ const config: ExpoConfig = {
     bundleIdentifier: 'app.tableside',
     supportsTablet: true,
     infoPlist: {
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription:
         "The restaurant's server may be on this network.",
     },

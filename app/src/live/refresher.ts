@@ -1,5 +1,8 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
-import type { KeyRoot } from '../services/query-keys';
+import { keys, type KeyRoot } from '../services/query-keys';
+
+/** Every move of every item changes the reports, which are costly to work out. */
+const REPORTS_PAUSE_MS = 3000;
 
 export function createRefresher(queryClient: QueryClient) {
   /** The roots being refetched, and whether each has changed again since. */
@@ -21,6 +24,8 @@ export function createRefresher(queryClient: QueryClient) {
     do {
       running.set(root, false);
       await refetch(root);
+      if (root === keys.reports)
+        await new Promise((resume) => setTimeout(resume, REPORTS_PAUSE_MS));
     } while (running.get(root));
     running.delete(root);
   }

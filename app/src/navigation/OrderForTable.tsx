@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { tableName } from '@tableside/core/table-name';
 import { colors, space, surfaces } from '@tableside/design';
 import Armchair from 'lucide-react-native/icons/armchair';
 import { useEffect, useMemo } from 'react';
@@ -98,7 +99,7 @@ export function OrderForTable({
     <SurfaceContext value="guest">
       <View style={styles.strip}>
         <Text weight="semibold" style={layout.shrink}>
-          Ordering for table {tableLabel}
+          Ordering for {tableName(tableLabel)}
         </Text>
         <Button look="plain" label="Leave" onPress={target.openTable} />
       </View>

@@ -7,7 +7,6 @@ export function lineProblem(
   line: Pick<CartLine, 'choiceIds' | 'excluded'> & { unitPriceMinor?: number },
   dish: MenuDish | undefined,
 ): ExclusionReason | null {
-  // The menu shows only that a dish has gone; the server's answer to a send says why.
   if (!dish) return line.excluded === 'outOfSlot' ? 'outOfSlot' : 'unavailable';
   if (dish.spokenFor) return 'unavailable';
   return lineMismatch(dish, line) ?? line.excluded ?? null;

@@ -1,7 +1,6 @@
 import type { Allergen } from '@tableside/core/diet';
 import { checkChoices, chosenOf, unitPrice } from '@tableside/core/options';
 import { colors, space } from '@tableside/design';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
@@ -14,6 +13,7 @@ import { useTexts } from '../../../locales/texts';
 import { useOrdering } from '../../../ordering/ordering-context';
 import { useCartActions } from '../../../ordering/use-cart';
 import { useMoney } from '../../../services/formats';
+import { ProblemBadge } from './ProblemBadge';
 import type { CheckedLine } from './use-checked-lines';
 
 interface Props extends CheckedLine {
@@ -111,13 +111,7 @@ function LineControls({
 
   return (
     <View style={styles.controls}>
-      {problem && (
-        <Badge
-          tone="cancelled"
-          icon={CircleAlert}
-          label={t(`excluded.${problem}`)}
-        />
-      )}
+      {problem && <ProblemBadge dishId={line.dishId} problem={problem} />}
       {(!problem || (problem === 'outOfStock' && line.qty > 1)) && (
         <Stepper
           name={name}

@@ -21,7 +21,6 @@ import {
   SentNotice,
   useOrderingStop,
 } from './notices';
-
 import { useCheckedLines } from './use-checked-lines';
 
 export function CartScreen() {

@@ -5,7 +5,6 @@ import { useErrorText } from '../../../locales/error-text';
 import { useTexts } from '../../../locales/texts';
 import { useOrdering } from '../../../ordering/ordering-context';
 import { useCart } from '../../../ordering/use-cart';
-
 import { useRestaurant } from '../../../services/reads';
 import { useQtyName } from '../table/use-qty-name';
 import type { CheckedLine } from './use-checked-lines';

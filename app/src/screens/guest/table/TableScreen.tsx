@@ -1,4 +1,5 @@
 import type { OrderItem } from '@tableside/core/api';
+import { tableName } from '@tableside/core/table-name';
 import { widths } from '@tableside/design';
 import Utensils from 'lucide-react-native/icons/utensils';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -28,10 +29,11 @@ export function TableScreen() {
   const { tableLabel, openMenu } = useOrdering();
   const items = useOrderItems('mine');
   const offline = useLiveStatus() === 'offline';
+  const isName = tableName(tableLabel) === tableLabel;
 
   return (
     <Page
-      title={t('common.table', { label: tableLabel })}
+      title={isName ? tableLabel : t('common.table', { label: tableLabel })}
       maxWidth={widths.cart}
       footer={<TableFooter items={items.data ?? []} />}
     >
