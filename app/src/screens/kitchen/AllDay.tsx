@@ -20,6 +20,7 @@ export function AllDay({ items }: { items: OrderItem[] }) {
       <Text weight="semibold">All day</Text>
       <ScrollView
         horizontal
+        style={layout.fill}
         tabIndex={0}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={layout.row}

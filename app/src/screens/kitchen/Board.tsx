@@ -4,13 +4,13 @@ import { colors, radius, space } from '@tableside/design';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../../components/layout';
+import { SteadyList } from '../../components/SteadyList';
 import { Text } from '../../components/Text';
 import { COLUMNS } from './columns';
 import { ColumnTabs } from './ColumnTabs';
 import { ColumnTitle } from './ColumnTitle';
 import { QueueTicket } from './QueueTicket';
 import { TicketDialog } from './TicketDialog';
-import { TicketList } from './TicketList';
 import { inColumn, ticketsOf, type Ticket } from './tickets';
 
 interface Props {
@@ -24,12 +24,15 @@ export function Board({ items, current }: Props) {
   const [opened, setOpened] = useState<Ticket>();
   const countOf = (column: QueueStatus) => inColumn(items, column).length;
   const list = (column: QueueStatus) => (
-    <TicketList
+    <SteadyList
       key={column}
-      tickets={ticketsOf(inColumn(items, column))}
-      draw={(ticket) => (
-        <QueueTicket ticket={ticket} column={column} onOpen={setOpened} />
-      )}
+      entries={ticketsOf(inColumn(items, column)).map((ticket) => ({
+        key: ticket[0].orderId,
+        lines: ticket.length,
+        element: (
+          <QueueTicket ticket={ticket} column={column} onOpen={setOpened} />
+        ),
+      }))}
       empty={
         <Text color={colors.secondaryOnPanel} centred style={styles.empty}>
           {current ? COLUMNS[column].empty : 'Waiting for the connection'}

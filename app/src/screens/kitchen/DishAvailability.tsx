@@ -1,7 +1,8 @@
 import type { Dish } from '@tableside/core/api';
 import { tones } from '@tableside/design';
-import Ban from 'lucide-react-native/icons/ban';
 import { useMutation } from '@tanstack/react-query';
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
 import { Switch } from '../../components/Switch';
@@ -9,7 +10,6 @@ import { showToast } from '../../components/Toast';
 import { useConnection } from '../../live/hooks';
 import { useErrorText } from '../../locales/error-text';
 import { keys } from '../../services/query-keys';
-import type { ReactNode } from 'react';
 
 interface Props {
   dish: Dish;

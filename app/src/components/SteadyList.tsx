@@ -1,26 +1,30 @@
 import { space } from '@tableside/design';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { Place } from '../../components/SteadyButton';
-import type { Ticket } from './tickets';
+import { Place } from './SteadyButton';
+
+export interface Entry {
+  key: string;
+  /** How many lines it holds: when that changes, everything below it moves. */
+  lines: number;
+  element: ReactElement;
+}
 
 interface Props {
-  tickets: Ticket[];
-  draw: (ticket: Ticket) => ReactElement;
+  entries: Entry[];
   empty?: ReactElement;
 }
 
-/** Draws only the tickets near the screen, and tells each when those above it have changed. */
-export function TicketList({ tickets, draw, empty }: Props) {
+/** Draws only the entries near the screen, and tells the steady buttons in each when those above have changed. */
+export function SteadyList({ entries, empty }: Props) {
   const linesAbove = (index: number) =>
-    tickets.slice(0, index).reduce((sum, ticket) => sum + ticket.length, 0);
+    entries.slice(0, index).reduce((sum, { lines }) => sum + lines, 0);
   return (
     <FlatList
       tabIndex={0}
-      data={tickets}
-      keyExtractor={([first]) => first.orderId}
+      data={entries}
       renderItem={({ item, index }) => (
-        <Place at={`${index}.${linesAbove(index)}`}>{draw(item)}</Place>
+        <Place at={`${index}.${linesAbove(index)}`}>{item.element}</Place>
       )}
       initialNumToRender={6}
       windowSize={3}

@@ -1,0 +1,43 @@
+import { colors, radius, space } from '@tableside/design';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+interface Props<T> {
+  records: readonly T[];
+  draw: (record: T) => ReactElement;
+  empty: ReactElement;
+}
+
+/** `Rows` for a list that may be long: it scrolls by itself, and draws only what is near the screen. */
+export function RowList<T extends { id: string }>({
+  records,
+  draw,
+  empty,
+}: Props<T>) {
+  if (records.length === 0) return empty;
+  return (
+    <FlatList
+      data={records}
+      renderItem={({ item }) => draw(item)}
+      ItemSeparatorComponent={Hairline}
+      initialNumToRender={16}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      style={styles.card}
+    />
+  );
+}
+
+const Hairline = () => <View style={styles.hairline} />;
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 0,
+    marginBottom: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  hairline: { height: 1, backgroundColor: colors.hairline },
+});

@@ -1,0 +1,36 @@
+import { useFocusEffect } from '@react-navigation/native';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ComponentProps } from 'react';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { Place } from '../../components/SteadyButton';
+import { useLiveStatus } from '../../live/hooks';
+import { useObservable } from '../../live/use-observable';
+import { stayAwake } from '../../platform/stay-awake';
+import { useTapQueue, useTaps } from '../../services/board';
+
+/** A page that is watched all through service: it stays awake, and says when taps have yet to be sent. */
+export function BoardPage({ children, ...page }: ComponentProps<typeof Page>) {
+  useFocusEffect(stayAwake);
+  const { waiting, refused } = useTaps();
+  const stalled = useObservable(useTapQueue().stalled);
+  const offline = useLiveStatus() === 'offline';
+  const held = offline || stalled ? waiting.length : 0;
+  return (
+    <Page
+      {...page}
+      scroll={false}
+      footer={
+        held > 0 && (
+          <Notice
+            icon={CloudUpload}
+            title={`${held} ${held === 1 ? 'tap' : 'taps'} saved on this device, to be sent when the connection is back`}
+          />
+        )
+      }
+    >
+      {/* The banners for these two push the whole board down. */}
+      <Place at={`${offline}.${refused.length}`}>{children}</Place>
+    </Page>
+  );
+}

@@ -1,0 +1,76 @@
+import type { LiveSession, Table } from '@tableside/core/api';
+import { tableName } from '@tableside/core/table-name';
+import Check from 'lucide-react-native/icons/check';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Users from 'lucide-react-native/icons/users';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { showToast } from '../../components/Toast';
+import { useErrorText } from '../../locales/error-text';
+import { useAppNavigation } from '../../navigation/hooks';
+import { useOpenTable } from '../../services/floor';
+import { useMoney, useTimeOfDay } from '../../services/formats';
+
+const BADGES = {
+  open: { tone: 'preparing', icon: Users, label: 'Seated' },
+  billRequested: { tone: 'warning', icon: ReceiptText, label: 'Wants bill' },
+  paid: { tone: 'served', icon: Check, label: 'Paid' },
+  closed: { tone: 'neutral', icon: Check, label: 'Closed' },
+} as const;
+
+const counted = (count: number, thing: string) =>
+  `${count} ${thing}${count === 1 ? '' : 's'}`;
+
+interface Props {
+  table: Table;
+  session: LiveSession | undefined;
+  onOpen: (sessionId: string) => void;
+}
+
+export function TableRow({ table, session, onOpen }: Props) {
+  const navigation = useAppNavigation();
+  const openTable = useOpenTable();
+  const errorText = useErrorText();
+  const timeOfDay = useTimeOfDay();
+  const money = useMoney();
+  const name = tableName(table.label);
+
+  async function order() {
+    const { id } =
+      session ?? (await openTable.mutateAsync({ params: { id: table.id } }));
+    navigation.navigate('OrderForTable', {
+      sessionId: id,
+      screen: 'OrderMenu',
+    });
+  }
+
+  const facts = session
+    ? [
+        `Since ${timeOfDay(session.openedAt)}`,
+        counted(session.phones.length, 'phone'),
+        money(session.subtotalMinor),
+      ]
+    : ['Free', counted(table.seats, 'seat')];
+  return (
+    <Row
+      testID="floor-table"
+      title={name}
+      detail={facts.join(' · ')}
+      onPress={session && (() => onOpen(session.id))}
+    >
+      {session && <Badge {...BADGES[session.status]} />}
+      {(!session || session.status === 'open') && (
+        <Button
+          look={session ? 'filled' : 'outlined'}
+          label="Order"
+          aria-label={`Order for ${name}`}
+          busy={openTable.isPending}
+          onPress={() =>
+            void order().catch((error) => showToast(errorText(error), 'error'))
+          }
+        />
+      )}
+    </Row>
+  );
+}
