@@ -1,3 +1,4 @@
 export * from './colors';
+export * from './menu';
 export * from './metrics';
 export * from './type';

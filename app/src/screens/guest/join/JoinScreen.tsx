@@ -1,15 +1,12 @@
-import { Button } from '../../../components/Button';
-import { Page } from '../../../components/Page';
-import type { RootScreenProps } from '../../../navigation/routes';
+import { useJoinTable } from '../../../services/visit';
+import { Redirect } from '../../../navigation/Redirect';
+import { JoinForm } from './JoinForm';
 
-export function JoinScreen({ navigation }: RootScreenProps<'Join'>) {
-  return (
-    <Page title="Join your table">
-      <Button
-        look="plain"
-        label="Staff sign-in"
-        onPress={() => navigation.navigate('SignIn')}
-      />
-    </Page>
+export function JoinScreen() {
+  const joining = useJoinTable();
+  return joining.isSuccess ? (
+    <Redirect to="Guest" />
+  ) : (
+    <JoinForm joining={joining} />
   );
 }

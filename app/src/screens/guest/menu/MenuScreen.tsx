@@ -1,5 +1,33 @@
-import { Page } from '../../../components/Page';
+import { surfaces } from '@tableside/design';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { QueryState } from '../../../components/States';
+import { SurfaceContext } from '../../../components/Theme';
+import { useOrderingMenu } from '../../../ordering/ordering-context';
+import { MenuBrowser } from './MenuBrowser';
 
 export function MenuScreen() {
-  return <Page title="Menu" />;
+  const window = useWindowDimensions();
+  const [size, setSize] = useState<{ width: number; height: number }>(window);
+  return (
+    <View
+      style={styles.page}
+      // A screen that another covers has no size on the web.
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && setSize(layout)
+      }
+    >
+      <SurfaceContext value="guest">
+        <QueryState query={useOrderingMenu()}>
+          {(menu) => (
+            <MenuBrowser menu={menu} width={size.width} height={size.height} />
+          )}
+        </QueryState>
+      </SurfaceContext>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: surfaces.guest.page },
+});

@@ -82,4 +82,7 @@ export const menu: Area<typeof english> = {
   'dish.noteExample': 'مثلًا: الصلصة على الجانب',
   'dish.update': 'تحديث',
   'dish.gone': 'هذا الطبق غير متاح الآن',
+  'dish.stars': '%{stars}',
+  'dish.starsCounted': '%{stars} (%{count})',
+  'menu.listSeparator': '، ',
 };

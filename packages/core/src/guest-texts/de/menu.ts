@@ -88,4 +88,7 @@ export const menu: Area<typeof english> = {
   'dish.noteExample': 'Zum Beispiel: Soße separat',
   'dish.update': 'Ändern',
   'dish.gone': 'Dieses Gericht ist gerade nicht verfügbar',
+  'dish.stars': '%{stars}',
+  'dish.starsCounted': '%{stars} (%{count})',
+  'menu.listSeparator': ', ',
 };

@@ -82,4 +82,7 @@ export const menu = {
   'dish.noteExample': 'For example: sauce on the side',
   'dish.update': 'Update',
   'dish.gone': 'This dish is not available right now',
+  'dish.stars': '%{stars}',
+  'dish.starsCounted': '%{stars} (%{count})',
+  'menu.listSeparator': ', ',
 };

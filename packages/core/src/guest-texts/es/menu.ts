@@ -86,4 +86,7 @@ export const menu: Area<typeof english> = {
   'dish.noteExample': 'Por ejemplo: la salsa aparte',
   'dish.update': 'Actualizar',
   'dish.gone': 'Este plato no está disponible ahora',
+  'dish.stars': '%{stars}',
+  'dish.starsCounted': '%{stars} (%{count})',
+  'menu.listSeparator': ', ',
 };

@@ -86,4 +86,7 @@ export const menu: Area<typeof english> = {
   'dish.noteExample': 'Par exemple : sauce à part',
   'dish.update': 'Modifier',
   'dish.gone': 'Ce plat n’est pas disponible pour le moment',
+  'dish.stars': '%{stars}',
+  'dish.starsCounted': '%{stars} (%{count})',
+  'menu.listSeparator': ', ',
 };

@@ -85,4 +85,7 @@ export const menu: Area<typeof english> = {
   'dish.noteExample': '例：ソースは別添えで',
   'dish.update': '変更',
   'dish.gone': 'この料理は現在ご注文いただけません',
+  'dish.stars': '%{stars}',
+  'dish.starsCounted': '%{stars}（%{count}件）',
+  'menu.listSeparator': '、',
 };

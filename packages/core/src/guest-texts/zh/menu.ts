@@ -82,4 +82,7 @@ export const menu: Area<typeof english> = {
   'dish.noteExample': '例如：酱汁另放',
   'dish.update': '更新',
   'dish.gone': '这道菜目前无法供应',
+  'dish.stars': '%{stars}',
+  'dish.starsCounted': '%{stars}（%{count}）',
+  'menu.listSeparator': '、',
 };

@@ -1,0 +1,50 @@
+import type { MenuCategory, MenuDish } from '@tableside/core/api';
+import type { PlacedRow } from './list-place';
+
+export type MenuView = 'list' | 'grid';
+
+export type MenuRow = PlacedRow & { sectionId?: string } & (
+    | { kind: 'lead' }
+    | { kind: 'heading'; name: string }
+    | { kind: 'dishes'; dishes: MenuDish[] }
+  );
+
+/** What a row usually measures; the real height replaces it once the row has been drawn. */
+const USUAL_HEIGHTS = { heading: 42, list: 137, textOnly: 93, grid: 252 };
+
+const LEAD: MenuRow = { kind: 'lead', key: 'lead', ids: [], usualHeight: 0 };
+
+/** The sections as one flat list: what leads it, then each heading with its dishes, `columns` to a row. */
+export function menuRows(
+  sections: readonly MenuCategory[],
+  view: MenuView,
+  columns: number,
+): MenuRow[] {
+  const rows: MenuRow[] = [LEAD];
+  for (const { id: sectionId, name, dishes: all } of sections) {
+    rows.push({
+      kind: 'heading',
+      key: sectionId,
+      ids: [sectionId],
+      usualHeight: USUAL_HEIGHTS.heading,
+      sectionId,
+      name,
+    });
+    for (let start = 0; start < all.length; start += columns) {
+      const dishes = all.slice(start, start + columns);
+      const ids = dishes.map((dish) => dish.id);
+      const textOnly =
+        view === 'list' &&
+        !dishes.some((dish) => dish.photoUrl ?? dish.description);
+      rows.push({
+        kind: 'dishes',
+        key: `${view}:${ids[0]}`,
+        ids,
+        usualHeight: USUAL_HEIGHTS[textOnly ? 'textOnly' : view],
+        sectionId,
+        dishes,
+      });
+    }
+  }
+  return rows;
+}
