@@ -17,6 +17,10 @@ export type TimeSlot = z.infer<typeof TimeSlot>;
 
 const TIME_MESSAGE = 'Use a time such as 07:30.';
 
+export const ClockTime = z
+  .string()
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_MESSAGE);
+
 export const SlotName = requiredText(60);
 
 const SlotFields = z.object({
@@ -26,7 +30,7 @@ const SlotFields = z.object({
     .array(z.int().min(0).max(6))
     .min(1, 'Pick at least one day.')
     .overwrite((days) => distinct(days).sort()),
-  start: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_MESSAGE),
+  start: ClockTime,
   end: z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, TIME_MESSAGE),
 });
 

@@ -1,5 +1,13 @@
-import { Page } from '../../../components/Page';
+import { QueryState } from '../../../components/States';
+import type { StaffScreenProps } from '../../../navigation/routes';
+import { useEditableMenu } from '../../../services/menu-editor';
+import { DishForm } from './dish-form/DishForm';
 
-export function DishEditorScreen() {
-  return <Page title="Dish" />;
+export function DishEditorScreen({ route }: StaffScreenProps<'DishEditor'>) {
+  const target = route.params ?? {};
+  return (
+    <QueryState query={useEditableMenu()}>
+      {(menu) => <DishForm key={target.dishId} menu={menu} target={target} />}
+    </QueryState>
+  );
 }

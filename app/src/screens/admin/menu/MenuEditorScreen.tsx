@@ -1,5 +1,89 @@
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
+import type { ComponentProps } from 'react';
+import { useIsWide } from '../../../components/layout';
 import { Page } from '../../../components/Page';
+import { QueryState } from '../../../components/States';
+import type { StaffTabParams } from '../../../navigation/routes';
+import {
+  useAppTexts,
+  useEditableMenu,
+  type EditableMenu,
+} from '../../../services/menu-editor';
+import { ExportButton } from '../import/ExportButton';
+import { ImportButton } from '../import/ImportButton';
+import { AddDishButton } from './AddDishButton';
+import { CategoriesTab } from './categories/CategoriesTab';
+import { DishesTab } from './dishes/DishesTab';
+import { EditorTabs, tabNamed } from './EditorTabs';
+import { TimeSlotsTab } from './slots/TimeSlotsTab';
+import { TranslationsFooter } from './translations/TranslationsFooter';
+import { TranslationsTab } from './translations/TranslationsTab';
+import { useTranslationDrafts } from './translations/use-translation-drafts';
+
+const WIDEST = 1400;
 
 export function MenuEditorScreen() {
-  return <Page title="Menu" />;
+  const { params } = useRoute<RouteProp<StaffTabParams, 'MenuEditor'>>();
+  const navigation =
+    useNavigation<NavigationProp<StaffTabParams, 'MenuEditor'>>();
+  const wide = useIsWide();
+  const query = useEditableMenu();
+  const editing = useTranslationDrafts();
+  const tab = tabNamed(params?.tab);
+
+  function body(menu: EditableMenu) {
+    if (tab === 'categories') return <CategoriesTab menu={menu} />;
+    if (tab === 'slots') return <TimeSlotsTab menu={menu} />;
+    if (tab === 'dishes') return <DishesTab menu={menu} />;
+    return (
+      <Translations
+        menu={menu}
+        editing={editing}
+        wantedLang={params?.lang}
+        onLangChange={(lang) => navigation.setParams({ lang })}
+      />
+    );
+  }
+
+  return (
+    <Page
+      title="Menu"
+      scroll={false}
+      maxWidth={WIDEST}
+      actions={
+        <>
+          {wide && <ImportButton />}
+          {wide && <ExportButton />}
+          <AddDishButton />
+        </>
+      }
+      footer={
+        query.data &&
+        editing.count > 0 && (
+          <TranslationsFooter menu={query.data} editing={editing} />
+        )
+      }
+    >
+      <EditorTabs
+        current={tab}
+        onChange={(next) => navigation.setParams({ tab: next })}
+      />
+      <QueryState query={query}>{body}</QueryState>
+    </Page>
+  );
+}
+
+function Translations(
+  props: Omit<ComponentProps<typeof TranslationsTab>, 'appTexts'>,
+) {
+  return (
+    <QueryState query={useAppTexts()}>
+      {(appTexts) => <TranslationsTab {...props} appTexts={appTexts} />}
+    </QueryState>
+  );
 }

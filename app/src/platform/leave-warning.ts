@@ -1,0 +1,2 @@
+/** A phone app gets no say in being closed. */
+export function useLeaveWarning(_unsaved: boolean): void {}

@@ -1,0 +1,66 @@
+import type { Language } from '@tableside/core/api';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Star from 'lucide-react-native/icons/star';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { Switch } from '../../../components/Switch';
+import { showToast } from '../../../components/Toast';
+import { useErrorText } from '../../../locales/error-text';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { useEditLanguage } from '../../../services/menu-editor';
+
+interface Props {
+  language: Language;
+  isDefault: boolean;
+  progress: string | undefined;
+  onEdit: () => void;
+}
+
+export function LanguageRow({
+  language: { code, name, enabled },
+  isDefault,
+  progress,
+  onEdit,
+}: Props) {
+  const navigation = useAppNavigation();
+  const edit = useEditLanguage();
+  const errorText = useErrorText();
+
+  const translate = () =>
+    navigation.navigate('StaffTabs', {
+      screen: 'MenuEditor',
+      params: { tab: 'translations', lang: code },
+    });
+  const offer = (on: boolean) =>
+    edit.mutate(
+      { params: { code }, body: { enabled: on } },
+      { onError: (error) => showToast(errorText(error), 'error') },
+    );
+
+  return (
+    <Row
+      testID="language-row"
+      title={name}
+      detail={[code, progress, !enabled && 'Hidden from guests']
+        .filter(Boolean)
+        .join(' · ')}
+    >
+      {isDefault && <Badge tone="new" icon={Star} label="Default" />}
+      <Button
+        look="plain"
+        label="Translate"
+        aria-label={`Translate ${name}`}
+        onPress={translate}
+      />
+      <IconButton icon={Pencil} label={`Edit ${name}`} onPress={onEdit} />
+      <Switch
+        label={`Offer ${name} to guests`}
+        value={enabled}
+        disabled={isDefault}
+        onChange={offer}
+      />
+    </Row>
+  );
+}

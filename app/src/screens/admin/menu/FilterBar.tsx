@@ -1,0 +1,48 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { layout } from '../../../components/layout';
+import { SearchField } from '../../../components/SearchField';
+import { Empty } from '../../../components/States';
+
+interface Props {
+  label: string;
+  search: string;
+  onSearch: (text: string) => void;
+  /** Chips. */
+  children: ReactNode;
+}
+
+export function FilterBar({ label, search, onSearch, children }: Props) {
+  return (
+    <View style={layout.wrap}>
+      <SearchField
+        label={label}
+        value={search}
+        onChange={onSearch}
+        style={styles.search}
+      />
+      <View style={styles.chips}>{children}</View>
+    </View>
+  );
+}
+
+export function NothingMatches({
+  title,
+  onClear,
+}: {
+  title: string;
+  onClear: () => void;
+}) {
+  return (
+    <Empty icon={SearchX} title={title}>
+      <Button look="outlined" label="Show all" onPress={onClear} />
+    </Empty>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+  chips: { ...layout.wrap, maxWidth: '100%' },
+});
