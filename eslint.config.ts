@@ -4,7 +4,12 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
+const TESTS = [
+  '**/*.test.{ts,tsx}',
+  '**/*.spec.ts',
+  '**/testing/**',
+  '**/test-*.{ts,tsx}',
+];
 
 export default defineConfig(
   globalIgnores([
@@ -28,7 +33,9 @@ export default defineConfig(
   {
     files: ['{app,server,packages/*}/src/**/*.{ts,tsx}'],
     ignores: TESTS,
-    languageOptions: { parserOptions: { projectService: true } },
+    languageOptions: {
+      parserOptions: { project: ['server/tsconfig.json', 'app/tsconfig.json'] },
+    },
     rules: {
       '@typescript-eslint/await-thenable': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
@@ -48,5 +55,11 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     // Metro, Babel and Jest load their settings as CommonJS.
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['app/public/*.js'],
+    languageOptions: {
+      globals: { ...globals.browser, ...globals.serviceworker },
+    },
   },
 );

@@ -11,7 +11,7 @@ async function bundle(entry: string, outdir: string): Promise<void> {
   const { build } = await import('esbuild');
   // Code that runs in a thread or process of its own needs a file of its own.
   const workers = filesUnder(join(ROOT, 'server/src')).filter((file) =>
-    /(\.worker|-process)\.ts$/.test(file),
+    file.endsWith('.worker.ts'),
   );
   await build({
     absWorkingDir: ROOT,
