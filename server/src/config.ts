@@ -18,6 +18,16 @@ const origin = z
     'must be an address with no path',
   )
   .transform((url) => new URL(url).origin);
+const proxyAddress = z.union(
+  [
+    z.enum(['loopback', 'linklocal', 'uniquelocal']),
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+  ],
+  'must be addresses or ranges, or loopback, linklocal or uniquelocal',
+);
 
 const Settings = z.object({
   PORT: wholeNumber(0, 65535, 'must be a port number from 0 to 65535').default(
@@ -47,7 +57,7 @@ const Settings = z.object({
     Number.MAX_SAFE_INTEGER,
     'must be a whole number above 0',
   ).default(30),
-  TRUST_PROXY: list.optional(),
+  TRUST_PROXY: list.pipe(z.array(proxyAddress)).optional(),
   CORS_ORIGIN: origin.optional(),
   LOG_LEVEL: z
     .enum(

@@ -1,18 +1,12 @@
 import type { Alert } from '@tableside/core/api';
-import type { Role } from '@tableside/core/roles';
+import { ALERT_TARGETS } from '@tableside/core/alert-targets';
 import type { StaffCaller } from '../accounts/callers';
 import { fromJson, newId, toIso, toJson } from '../db/columns';
 import type { AlertRow } from '../db/migrations/005-orders';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/schema';
 import type { Tx } from '../db/writer';
 import { announce } from '../live/announce';
-
-const TARGETS: Record<Alert['kind'], Role[]> = {
-  orderPlaced: ['chef'],
-  foodReady: ['waiter'],
-  billRequested: ['waiter', 'cashier'],
-  waiterCalled: ['waiter'],
-};
 
 const INBOX_SIZE = 100;
 
@@ -22,12 +16,16 @@ const toAlert = (row: AlertRow): Alert => ({
   createdAt: toIso(row.createdAt),
 });
 
+const insertAlert = prepared((db, row: AlertRow) =>
+  db.insertInto('alerts').values(row),
+);
+
 export async function raiseAlert(
   tx: Tx,
   kind: Alert['kind'],
   about: Pick<Alert, 'refId' | 'tableLabel' | 'orderNumber'>,
 ): Promise<void> {
-  for (const targetRole of TARGETS[kind]) {
+  for (const targetRole of ALERT_TARGETS[kind]) {
     const row: AlertRow = {
       id: newId(),
       restaurantId: tx.restaurantId,
@@ -37,7 +35,7 @@ export async function raiseAlert(
       readBy: toJson<string[]>([]),
       createdAt: tx.now,
     };
-    await tx.db.insertInto('alerts').values(row).execute();
+    await insertAlert(tx.db, row);
     announce(
       tx,
       { roles: [targetRole] },

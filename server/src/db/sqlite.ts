@@ -8,6 +8,17 @@ import { StartupError } from '../startup-error';
 import type { Engine } from './engine';
 import type { Db } from './schema';
 
+const PRAGMAS = [
+  'journal_mode = wal',
+  // With less, a power cut loses commits that were already acknowledged. macOS needs the second.
+  'synchronous = full',
+  'fullfsync = on',
+  // Savepoints keep their undo pages here, rather than in a file.
+  'temp_store = memory',
+  // Busy pages are then copied to the main file a quarter as often.
+  'wal_autocheckpoint = 4000',
+];
+
 export const databaseFile = (dataDir: string): string =>
   join(dataDir, 'tableside.db');
 
@@ -43,9 +54,8 @@ function withStatementCache(connection: Sqlite.Database): Db {
 
 function connect(file: string): Sqlite.Database {
   try {
-    // FULL: with the default, a power cut loses commits that were already acknowledged.
     return new Sqlite(file).exec(
-      'pragma journal_mode = wal; pragma synchronous = full; pragma fullfsync = on',
+      PRAGMAS.map((pragma) => `pragma ${pragma};`).join(''),
     );
   } catch (error) {
     throw new StartupError(

@@ -1,18 +1,12 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { apiClient } from '../testing/api-client';
 import { order } from '../testing/restaurant';
+import { scratchFolder } from '../testing/scratch-folder';
 import { listen } from '../testing/socket';
 import { startRestaurant, startServer } from '../testing/test-server';
 
-function dataDir() {
-  const DATA_DIR = mkdtempSync(join(tmpdir(), 'tableside-'));
-  onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
-  return { DATA_DIR };
-}
+const dataDir = () => ({ DATA_DIR: scratchFolder() });
 
 test('orders and tokens outlive a restart', async () => {
   const env = dataDir();

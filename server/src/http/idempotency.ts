@@ -1,5 +1,7 @@
 import { hash } from 'node:crypto';
 import type { FastifyReply } from 'fastify';
+import type { AnswerRow } from '../db/migrations/005-orders';
+import { prepared } from '../db/prepared';
 import type { Tx } from '../db/writer';
 import { conflict, type ApiError } from './api-error';
 
@@ -24,14 +26,16 @@ export const refused = ({ status, body }: ApiError): Answer => ({
   body: JSON.stringify(body),
 });
 
-function findAnswer(tx: Tx, { tokenId, key }: Key) {
-  return tx.db
+const findAnswer = prepared((db, key: Key) =>
+  db
     .selectFrom('answers')
     .selectAll()
-    .where('tokenId', '=', tokenId)
-    .where('key', '=', key)
-    .executeTakeFirst();
-}
+    .where((eb) => eb.and(key)),
+);
+
+const insertAnswer = prepared((db, row: AnswerRow) =>
+  db.insertInto('answers').values(row),
+);
 
 /**
  * Does the work once per key, and stores its answer in the same commit. A repeat gets the first
@@ -44,7 +48,7 @@ export async function answerOnce(
   work: () => Promise<Answer>,
 ): Promise<Answer> {
   const requestHash = hash('sha256', JSON.stringify(request), 'base64url');
-  const first = await findAnswer(tx, key);
+  const [first] = await findAnswer(tx.db, key);
   if (first) {
     if (first.requestHash === null || first.requestHash === requestHash)
       return first;
@@ -54,16 +58,13 @@ export async function answerOnce(
     );
   }
   const answer = await work();
-  await tx.db
-    .insertInto('answers')
-    .values({ ...key, requestHash, ...answer })
-    .execute();
+  await insertAnswer(tx.db, { ...key, requestHash, ...answer });
   return answer;
 }
 
 /** The key's answer. If no request has used it, none ever will. */
 export async function settleKey(tx: Tx, key: Key): Promise<Answer> {
-  const first = await findAnswer(tx, key);
+  const [first] = await findAnswer(tx.db, key);
   if (first) return first;
   const answer = refused(
     conflict(
@@ -71,10 +72,7 @@ export async function settleKey(tx: Tx, key: Key): Promise<Answer> {
       'This request was settled as not sent. Send it with a new key.',
     ),
   );
-  await tx.db
-    .insertInto('answers')
-    .values({ ...key, requestHash: null, ...answer })
-    .execute();
+  await insertAnswer(tx.db, { ...key, requestHash: null, ...answer });
   return answer;
 }
 

@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import type { WebSocket } from 'ws';
 import { CLOSE_SIGNED_OUT, type LiveFrame } from '@tableside/core/live';
 import { holdsAny } from '@tableside/core/roles';
@@ -17,6 +18,8 @@ const CLOSE_TRY_AGAIN = 1013;
 
 interface Listener {
   socket: WebSocket;
+  /** The connection under the socket. */
+  wire: Socket;
   token: string;
   caller: RestaurantCaller;
   /** Checks of the token under way; nothing is delivered meanwhile. */
@@ -25,7 +28,7 @@ interface Listener {
 }
 
 export interface Hub {
-  join: (socket: WebSocket, token: string, caller: RestaurantCaller) => void;
+  join: (newcomer: Omit<Listener, 'rechecks' | 'unansweredPings'>) => void;
   deliver: (restaurantId: string, to: Recipients, frame: LiveFrame) => void;
   heartbeat: () => void;
   restaurantIds: () => string[];
@@ -39,9 +42,14 @@ function isRecipient(caller: Caller, to: Recipients): boolean {
   );
 }
 
-function send({ socket }: Listener, json: string): void {
-  if (socket.bufferedAmount > MOST_BUFFERED_BYTES) socket.terminate();
-  else socket.send(json);
+function send({ socket, wire }: Listener, json: string): void {
+  // The frames of one commit leave in one system call.
+  if (wire.writableCorked === 0) {
+    if (socket.bufferedAmount > MOST_BUFFERED_BYTES) return socket.terminate();
+    wire.cork();
+    process.nextTick(() => wire.uncork());
+  }
+  socket.send(json);
 }
 
 /** This process's open sockets, and who may hear what. */
@@ -87,7 +95,8 @@ export function createHub({ callers, clock, events }: Services): Hub {
   return {
     deliver,
     restaurantIds: () => [...byRestaurant.keys()],
-    join(socket, token, caller) {
+    join(newcomer) {
+      const { socket, caller } = newcomer;
       const listeners = byRestaurant.get(caller.restaurantId) ?? new Set();
       const sameToken = [...listeners].filter(
         (other) => other.caller.tokenId === caller.tokenId,
@@ -95,13 +104,7 @@ export function createHub({ callers, clock, events }: Services): Hub {
       if (sameToken.length >= MOST_SOCKETS_PER_TOKEN)
         sameToken[0]?.socket.terminate();
 
-      const listener: Listener = {
-        socket,
-        token,
-        caller,
-        rechecks: 0,
-        unansweredPings: 0,
-      };
+      const listener = { ...newcomer, rechecks: 0, unansweredPings: 0 };
       byRestaurant.set(caller.restaurantId, listeners.add(listener));
       socket.on('pong', () => (listener.unansweredPings = 0));
       socket.on('close', () => {

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { ROLES } from '@tableside/core/roles';
 import { openRestaurant, order } from '../testing/restaurant';
@@ -127,6 +128,7 @@ test('a socket that stops reading is cut rather than buffered for', async () => 
       to: { roles: ROLES },
       frame,
     });
+    await setImmediate();
     if (serverSide.readyState === serverSide.OPEN)
       mostBuffered = Math.max(mostBuffered, serverSide.bufferedAmount);
   }

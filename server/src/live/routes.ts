@@ -14,11 +14,12 @@ export const liveRoutes: Routes = (_route, services, app) => {
     '/live',
     { websocket: true, config: { allow: ['guest', 'pastGuest', ...ROLES] } },
     (socket, request) =>
-      hub.join(
+      hub.join({
         socket,
-        tokenOf(request) ?? '',
-        request.caller as RestaurantCaller,
-      ),
+        wire: request.socket,
+        token: tokenOf(request) ?? '',
+        caller: request.caller as RestaurantCaller,
+      }),
   );
 
   const heartbeat = setInterval(hub.heartbeat, HEARTBEAT_MS).unref();

@@ -1,6 +1,7 @@
 import type {
   Order,
   OrderInput,
+  OrderItem,
   Restaurant,
   Session,
 } from '@tableside/core/api';
@@ -9,12 +10,14 @@ import { chosenOf, unitPrice } from '@tableside/core/options';
 import { pickText } from '@tableside/core/translation';
 import type { RestaurantCaller } from '../accounts/callers';
 import { raiseAlert } from '../alerts/alerts';
+import { assertNotBeingCharged, pendingPayments } from '../billing/bills';
 import { newId, toIso, toJson } from '../db/columns';
 import type {
   DishCopy,
   OrderItemRow,
   OrderRow,
 } from '../db/migrations/005-orders';
+import { prepared } from '../db/prepared';
 import type { Tx } from '../db/writer';
 import { conflict, notFound, type ApiError } from '../http/api-error';
 import { created, refused, type Answer } from '../http/idempotency';
@@ -38,6 +41,45 @@ const UNMOVED = {
   cancelledAt: null,
   cancelledBy: null,
 } as const;
+
+const orderingState = prepared(
+  (
+    db,
+    { sessionId, restaurantId }: Pick<OrderRow, 'sessionId' | 'restaurantId'>,
+  ) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('restaurants', 'restaurants.id', 'sessions.restaurantId')
+      .select([
+        'status',
+        'tableLabel',
+        'menuVersion',
+        'orderDay',
+        'orderNumber',
+      ])
+      .select(({ exists }) =>
+        exists(pendingPayments(db).where('sessionId', '=', sessionId)).as(
+          'charging',
+        ),
+      )
+      .where('sessions.id', '=', sessionId)
+      .where('restaurantId', '=', restaurantId),
+);
+
+const storeOrderNumber = prepared(
+  (
+    db,
+    { id, ...latest }: { id: string; orderDay: string; orderNumber: number },
+  ) => db.updateTable('restaurants').set(latest).where('id', '=', id),
+);
+
+const insertOrder = prepared((db, row: OrderRow) =>
+  db.insertInto('orders').values(row),
+);
+
+const insertItem = prepared((db, row: OrderItemRow) =>
+  db.insertInto('order_items').values(row),
+);
 
 /** Staff can still add to a table whose guests cannot. */
 function whyNotOrdering(
@@ -87,28 +129,28 @@ async function storeOrder(
 ): Promise<Order> {
   const { id, restaurantId, sessionId, number, placedBy, allergies, sentAt } =
     order;
-  const rows = lines.map((accepted, position): OrderItemRow => {
+  await insertOrder(tx.db, order);
+  const items: OrderItem[] = [];
+  for (const [position, accepted] of lines.entries()) {
     const { dish, line } = accepted;
-    return {
+    const copy = copyOf(accepted, catalog);
+    const row: OrderItemRow = {
       id: newId(),
       restaurantId,
       sessionId,
       orderId: id,
       position,
       dishId: dish.id,
-      dish: toJson(copyOf(accepted, catalog)),
+      dish: toJson(copy),
       qty: line.qty,
       note: line.note,
       unitPriceMinor: unitPrice(dish, line.choiceIds),
       sentAt,
       ...UNMOVED,
     };
-  });
-  await tx.db.insertInto('orders').values(order).execute();
-  await tx.db.insertInto('order_items').values(rows).execute();
-  const items = rows.map((row) =>
-    announceItem(tx, { ...row, number, allergies, tableLabel }),
-  );
+    await insertItem(tx.db, row);
+    items.push(announceItem(tx, { ...row, number, allergies, tableLabel }));
+  }
   await raiseAlert(tx, 'orderPlaced', {
     refId: id,
     tableLabel,
@@ -126,17 +168,12 @@ export async function sendOrder(
 ): Promise<Answer> {
   const { restaurantId, now } = tx;
   const sessionId = sessionIdFor(caller, input.sessionId);
-  const state = await tx.db
-    .selectFrom('sessions')
-    .innerJoin('restaurants', 'restaurants.id', 'sessions.restaurantId')
-    .select(['status', 'tableLabel', 'menuVersion', 'orderDay', 'orderNumber'])
-    .where('sessions.id', '=', sessionId)
-    .where('restaurantId', '=', restaurantId)
-    .executeTakeFirst();
+  const [state] = await orderingState(tx.db, { sessionId, restaurantId });
   if (!state) throw notFound('Session');
   const catalog = await catalogs.within(tx, state.menuVersion);
   const refusal = whyNotOrdering(caller, state.status, catalog.restaurant);
   if (refusal) return refused(refusal);
+  if (state.charging) await assertNotBeingCharged(tx, sessionId);
 
   const links = input.lines.flatMap(
     (line) => catalog.dishes.get(line.dishId)?.stockLinks ?? [],
@@ -154,11 +191,11 @@ export async function sendOrder(
   if (accepted.length > 0) {
     const orderDay = tradingDay(now, catalog.restaurant.timeZone);
     const number = orderDay === state.orderDay ? state.orderNumber + 1 : 1;
-    await tx.db
-      .updateTable('restaurants')
-      .set({ orderDay, orderNumber: number })
-      .where('id', '=', restaurantId)
-      .execute();
+    await storeOrderNumber(tx.db, {
+      id: restaurantId,
+      orderDay,
+      orderNumber: number,
+    });
     const placedBy = caller.kind === 'guest' ? caller.tokenId : caller.userId;
     const row: OrderRow = {
       id: newId(),
