@@ -1,4 +1,5 @@
 import {
+  PURCHASES_PER_PAGE,
   Quantity,
   type Purchase,
   type PurchaseInput,
@@ -12,8 +13,6 @@ import type { Tx } from '../db/writer';
 import { invalid } from '../http/api-error';
 import { restaurantRow } from '../restaurant/restaurants';
 import { stockEdited } from './stock-items';
-
-const PAGE_SIZE = 50;
 
 function toPurchase(row: PurchaseRow): Purchase {
   const { id, supplier, date, createdBy } = row;
@@ -38,7 +37,7 @@ export async function listPurchases(
     .selectAll()
     .where('restaurantId', '=', restaurantId)
     .orderBy('id', 'desc')
-    .limit(PAGE_SIZE);
+    .limit(PURCHASES_PER_PAGE);
   const page = before ? latest.where('id', '<', before) : latest;
   return (await page.execute()).map(toPurchase);
 }

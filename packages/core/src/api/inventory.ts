@@ -52,7 +52,8 @@ export const Purchase = z.object({
 });
 export type Purchase = z.infer<typeof Purchase>;
 
-const MOST_PURCHASE_LINES = 100;
+export const PURCHASES_PER_PAGE = 50;
+export const MOST_PURCHASE_LINES = 100;
 
 export const PurchaseInput = z.object({
   supplier: requiredText(),
@@ -98,7 +99,7 @@ export const inventoryEndpoints = endpoints({
     allow: KEEPERS,
   },
   'GET /purchases': {
-    summary: 'Purchases, last recorded first, 50 at a time',
+    summary: `Purchases, last recorded first, ${PURCHASES_PER_PAGE} at a time`,
     allow: KEEPERS,
     query: z.object({ before: Id.optional() }),
     reply: z.array(Purchase),

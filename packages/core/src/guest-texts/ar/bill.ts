@@ -1,4 +1,31 @@
 import type { Area } from '../catalogue';
 import type { bill as english } from '../en/bill';
 
-export const bill: Area<typeof english> = {};
+export const bill: Area<typeof english> = {
+  'bill.title': 'فاتورتك',
+  'bill.subtotal': 'المجموع الفرعي',
+  'bill.discount': 'الخصم',
+  'bill.tax': 'الضريبة (%{rate})',
+  'bill.taxIncluded': 'الضريبة المشمولة (%{rate})',
+  'bill.payStaff': 'يرجى الدفع لأحد الموظفين',
+  'bill.pay': 'ادفع %{total}',
+  'bill.payByCard': 'الدفع بالبطاقة',
+  'bill.testOnly': 'هذه بطاقات تجريبية، ولن يُخصم أي مبلغ.',
+  'bill.approvedCard': 'بطاقة تجريبية مقبولة',
+  'bill.declinedCard': 'بطاقة تجريبية مرفوضة',
+  'bill.declined': 'رُفضت البطاقة، ولم تُدفع الفاتورة بعد.',
+  'bill.charging': 'جارٍ الخصم من بطاقة',
+  'bill.changed': 'أصبح الإجمالي %{total}',
+  'bill.useNewTotal': 'استخدم الإجمالي الجديد',
+  'bill.retrySafe': 'يمكنك المحاولة مرة أخرى بأمان، فلن يُخصم المبلغ مرتين.',
+  'rating.title': 'ما رأيك؟',
+  'rating.stars': 'النجوم: %{stars} من %{most}',
+  'rating.comment': 'تعليق (اختياري)',
+  'rating.send': 'إرسال التقييم',
+  'rating.thanks': 'شكرًا على تقييمك',
+  'rating.taken': 'قيّمت طاولتك هذا الطبق من قبل',
+  'rating.answer': 'ردّ المدير بشأن %{name}',
+  'rating.unsent': 'لم يُرسل تقييمك',
+  'rating.unsentHelp': 'إذا أغلقت الآن فسيضيع.',
+  'rating.discard': 'تجاهل',
+};

@@ -1,4 +1,31 @@
 import type { Area } from '../catalogue';
 import type { bill as english } from '../en/bill';
 
-export const bill: Area<typeof english> = {};
+export const bill: Area<typeof english> = {
+  'bill.title': 'Tu cuenta',
+  'bill.subtotal': 'Subtotal',
+  'bill.discount': 'Descuento',
+  'bill.tax': 'Impuestos (%{rate})',
+  'bill.taxIncluded': 'Impuestos incluidos (%{rate})',
+  'bill.payStaff': 'Paga al personal, por favor',
+  'bill.pay': 'Pagar %{total}',
+  'bill.payByCard': 'Pagar con tarjeta',
+  'bill.testOnly': 'Son tarjetas de prueba. No se cobra nada.',
+  'bill.approvedCard': 'Tarjeta de prueba aceptada',
+  'bill.declinedCard': 'Tarjeta de prueba rechazada',
+  'bill.declined': 'La tarjeta fue rechazada. La cuenta sigue sin pagar.',
+  'bill.charging': 'Se está cobrando una tarjeta',
+  'bill.changed': 'El total es ahora %{total}',
+  'bill.useNewTotal': 'Usar el nuevo total',
+  'bill.retrySafe': 'Puedes volver a intentarlo: no se cobrará dos veces.',
+  'rating.title': '¿Qué tal estuvo?',
+  'rating.stars': 'Estrellas: %{stars} de %{most}',
+  'rating.comment': 'Comentario (opcional)',
+  'rating.send': 'Enviar valoración',
+  'rating.thanks': 'Gracias por valorarlo',
+  'rating.taken': 'Tu mesa ya lo ha valorado',
+  'rating.answer': 'Respuesta del encargado sobre %{name}',
+  'rating.unsent': 'Tu valoración no se ha enviado',
+  'rating.unsentHelp': 'Si cierras ahora, se perderá.',
+  'rating.discard': 'Descartar',
+};

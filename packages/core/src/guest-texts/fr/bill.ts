@@ -1,4 +1,31 @@
 import type { Area } from '../catalogue';
 import type { bill as english } from '../en/bill';
 
-export const bill: Area<typeof english> = {};
+export const bill: Area<typeof english> = {
+  'bill.title': 'Votre addition',
+  'bill.subtotal': 'Sous-total',
+  'bill.discount': 'Remise',
+  'bill.tax': 'Taxe (%{rate})',
+  'bill.taxIncluded': 'Dont taxe (%{rate})',
+  'bill.payStaff': 'Merci de régler auprès du personnel',
+  'bill.pay': 'Payer %{total}',
+  'bill.payByCard': 'Payer par carte',
+  'bill.testOnly': 'Ce sont des cartes de test. Rien n’est débité.',
+  'bill.approvedCard': 'Carte de test acceptée',
+  'bill.declinedCard': 'Carte de test refusée',
+  'bill.declined': 'La carte a été refusée. L’addition reste à régler.',
+  'bill.charging': 'Un paiement par carte est en cours',
+  'bill.changed': 'Le total est maintenant de %{total}',
+  'bill.useNewTotal': 'Utiliser le nouveau total',
+  'bill.retrySafe': 'Vous pouvez réessayer : vous ne paierez pas deux fois.',
+  'rating.title': 'C’était comment ?',
+  'rating.stars': 'Étoiles : %{stars} sur %{most}',
+  'rating.comment': 'Commentaire (facultatif)',
+  'rating.send': 'Envoyer la note',
+  'rating.thanks': 'Merci pour votre note',
+  'rating.taken': 'Votre table a déjà noté ce plat',
+  'rating.answer': 'Réponse du responsable au sujet de %{name}',
+  'rating.unsent': 'Votre note n’a pas été envoyée',
+  'rating.unsentHelp': 'Si vous fermez maintenant, elle sera perdue.',
+  'rating.discard': 'Abandonner',
+};

@@ -1,4 +1,31 @@
 import type { Area } from '../catalogue';
 import type { bill as english } from '../en/bill';
 
-export const bill: Area<typeof english> = {};
+export const bill: Area<typeof english> = {
+  'bill.title': 'お会計明細',
+  'bill.subtotal': '小計',
+  'bill.discount': '割引',
+  'bill.tax': '税（%{rate}）',
+  'bill.taxIncluded': '内税（%{rate}）',
+  'bill.payStaff': 'スタッフにお支払いください',
+  'bill.pay': '%{total}を支払う',
+  'bill.payByCard': 'カードで支払う',
+  'bill.testOnly': 'テスト用のカードです。実際の請求は行われません。',
+  'bill.approvedCard': '承認されるテストカード',
+  'bill.declinedCard': '拒否されるテストカード',
+  'bill.declined': 'カードが承認されませんでした。お支払いは完了していません。',
+  'bill.charging': 'カード決済を処理しています',
+  'bill.changed': '合計が%{total}に変わりました',
+  'bill.useNewTotal': '新しい合計にする',
+  'bill.retrySafe': '再試行しても二重に請求されることはありません。',
+  'rating.title': 'いかがでしたか？',
+  'rating.stars': '星%{most}つ中%{stars}つ',
+  'rating.comment': 'コメント（任意）',
+  'rating.send': '評価を送る',
+  'rating.thanks': '評価ありがとうございます',
+  'rating.taken': 'このテーブルでは評価済みです',
+  'rating.answer': '%{name}について店長からの返信',
+  'rating.unsent': '評価はまだ送信されていません',
+  'rating.unsentHelp': 'このまま閉じると内容は失われます。',
+  'rating.discard': '破棄する',
+};

@@ -1,4 +1,31 @@
 import type { Area } from '../catalogue';
 import type { bill as english } from '../en/bill';
 
-export const bill: Area<typeof english> = {};
+export const bill: Area<typeof english> = {
+  'bill.title': '账单',
+  'bill.subtotal': '小计',
+  'bill.discount': '折扣',
+  'bill.tax': '税（%{rate}）',
+  'bill.taxIncluded': '其中含税（%{rate}）',
+  'bill.payStaff': '请向店员付款',
+  'bill.pay': '支付 %{total}',
+  'bill.payByCard': '银行卡支付',
+  'bill.testOnly': '这些是测试卡，不会实际扣款。',
+  'bill.approvedCard': '会通过的测试卡',
+  'bill.declinedCard': '会被拒绝的测试卡',
+  'bill.declined': '银行卡被拒绝，账单尚未支付。',
+  'bill.charging': '正在扣款',
+  'bill.changed': '总额已变为 %{total}',
+  'bill.useNewTotal': '使用新的总额',
+  'bill.retrySafe': '可以放心重试，不会重复扣款。',
+  'rating.title': '味道如何？',
+  'rating.stars': '%{stars} 星（满分 %{most} 星）',
+  'rating.comment': '评论（选填）',
+  'rating.send': '提交评价',
+  'rating.thanks': '感谢您的评价',
+  'rating.taken': '本桌已评价过这道菜',
+  'rating.answer': '经理关于%{name}的回复',
+  'rating.unsent': '评价尚未提交',
+  'rating.unsentHelp': '现在关闭将不会保存。',
+  'rating.discard': '放弃',
+};

@@ -1,0 +1,70 @@
+import type { Dashboard } from '@tableside/core/api';
+import { colors, radius, space } from '@tableside/design';
+import { StyleSheet, View } from 'react-native';
+import { useIsWide } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { useMoney } from '../../services/formats';
+import { duration, plural } from './figures';
+
+export function Tiles({ today }: { today: Dashboard }) {
+  const money = useMoney();
+  const { salesMinor, paidBills, avgPrepSeconds, preparedItems } = today;
+  // Two pairs, so that the four wrap evenly.
+  return (
+    <View style={styles.tiles}>
+      <View style={[styles.tiles, styles.pair]}>
+        <Tile
+          label="Sales today"
+          figure={money(salesMinor)}
+          detail={plural(paidBills, 'paid bill')}
+        />
+        <Tile
+          label="Open tables"
+          figure={String(today.openTables)}
+          detail="Right now"
+        />
+      </View>
+      <View style={[styles.tiles, styles.pair]}>
+        <Tile
+          label="Average prep"
+          figure={avgPrepSeconds === null ? '–' : duration(avgPrepSeconds)}
+          detail={`${plural(preparedItems, 'item')}, sent to ready`}
+        />
+        <Tile
+          label="Open complaints"
+          figure={String(today.openComplaints)}
+          detail="1 or 2 stars"
+        />
+      </View>
+    </View>
+  );
+}
+
+function Tile({
+  label,
+  figure,
+  detail,
+}: Record<'label' | 'figure' | 'detail', string>) {
+  return (
+    <View testID={label} style={styles.tile}>
+      <Text weight="medium">{label}</Text>
+      <Text variant={useIsWide() ? 'metric' : 'title'}>{figure}</Text>
+      <Text variant="caption" color={colors.secondaryOnPanel}>
+        {detail}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  pair: { flexGrow: 1, flexShrink: 1, flexBasis: 440 },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 130,
+    gap: space.xs,
+    padding: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.panelDeep,
+  },
+});
