@@ -1,4 +1,5 @@
 import type { Bill } from '@tableside/core/api';
+import { tableName } from '@tableside/core/table-name';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useState } from 'react';
@@ -78,7 +79,7 @@ function CloseTable({ bill, onClosed }: { bill: Bill; onClosed: () => void }) {
   const errorText = useErrorText();
   const close = useCloseSession();
   function onSuccess() {
-    showToast(`Table ${bill.tableLabel} is closed`);
+    showToast(`${tableName(bill.tableLabel)} is closed`);
     onClosed();
   }
   return (

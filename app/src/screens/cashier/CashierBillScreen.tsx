@@ -1,4 +1,5 @@
 import type { Bill } from '@tableside/core/api';
+import { tableName } from '@tableside/core/table-name';
 import { widths } from '@tableside/design';
 import Percent from 'lucide-react-native/icons/percent';
 import Printer from 'lucide-react-native/icons/printer';
@@ -27,7 +28,7 @@ export function CashierBillScreen({
 
   return (
     <Page
-      title={bill ? `Table ${bill.tableLabel}` : 'Bill'}
+      title={bill ? tableName(bill.tableLabel) : 'Bill'}
       maxWidth={widths.cart}
       onBack={toTables}
       actions={bill && <HeaderActions bill={bill} />}

@@ -1,4 +1,5 @@
 import type { LiveSession } from '@tableside/core/api';
+import { tableName } from '@tableside/core/table-name';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { Badge } from '../../components/Badge';
@@ -12,7 +13,7 @@ import { useSessions } from '../../services/reads';
 
 const URGENCY: LiveSession['status'][] = ['billRequested', 'paid', 'open'];
 
-const titleOf = ({ tableLabel }: LiveSession) => `Table ${tableLabel}`;
+const titleOf = ({ tableLabel }: LiveSession) => tableName(tableLabel);
 
 export function CashierScreen() {
   return (

@@ -1,4 +1,5 @@
 import type { Bill } from '@tableside/core/api';
+import { tableName } from '@tableside/core/table-name';
 import { html } from '@tableside/core/html';
 import type { MoneyFormat } from '@tableside/core/money';
 import { useConnection } from '../../live/hooks';
@@ -51,7 +52,7 @@ export function usePrintReceipt(bill: Bill): () => void {
   const { lines, sums } = useBillRows(bill, useNameIn(null));
 
   return () => {
-    const heading = `${bill.paidAt ? 'Receipt' : 'Bill'} · Table ${bill.tableLabel}`;
+    const heading = `${bill.paidAt ? 'Receipt' : 'Bill'} · ${tableName(bill.tableLabel)}`;
     const when = new Intl.DateTimeFormat('en-GB', {
       dateStyle: 'medium',
       timeStyle: 'short',

@@ -1,4 +1,5 @@
 import type { Complaint } from '@tableside/core/api';
+import { tableName } from '@tableside/core/table-name';
 import { View } from 'react-native';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
@@ -24,7 +25,7 @@ export function ComplaintWords({ complaint }: { complaint: Complaint }) {
         <Stars stars={stars} />
       </View>
       <Text variant="secondary">
-        Table {tableLabel} · {when}
+        {tableName(tableLabel)} · {when}
       </Text>
       {!!comment && <Text>{comment}</Text>}
     </View>

@@ -12,6 +12,7 @@ import { useCart } from '../../../ordering/use-cart';
 import type { Visit } from '../../../services/credentials';
 import { useOrderItems, useRestaurant } from '../../../services/reads';
 import { useJoinTable } from '../../../services/visit';
+import { BillButton } from '../bill/BillButton';
 import { RatingAnswers } from '../rating/RatingAnswers';
 import { RateButton } from './RateButton';
 
@@ -32,6 +33,7 @@ export function VisitEnded({ visit }: { visit: Visit }) {
       <Empty icon={Heart} title={t('ended.title')} message={t('ended.thanks')}>
         <View style={styles.actions}>
           {!visit.expired && <RateServed />}
+          {!visit.expired && <BillButton />}
           {join.error && <Notice kind="error" title={errorText(join.error)} />}
           <Button
             label={t('ended.joinAgain')}
