@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { colors, surfaces } from '@tableside/design';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { layout } from '../components/layout';
@@ -15,8 +16,8 @@ import { linking } from './linking';
 import { Redirect } from './Redirect';
 import type { RootParams } from './routes';
 
-// On the web this takes covered screens out of the page, and so out of the keyboard's reach.
-enableScreens();
+// On by default for phones. On the web it takes covered screens out of the page, and so out of the keyboard's reach.
+if (Platform.OS === 'web') enableScreens();
 
 // One chunk for all of staff: code that two chunks share would join the guest's first load.
 const loadStaff = () => import('./staff-entry');

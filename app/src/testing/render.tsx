@@ -19,15 +19,15 @@ type Answers = {
     client.Answer<R> | ((input: client.Input<R>) => client.Answer<R>);
 };
 
-class SilentSocket {
+export class SilentSocket {
   addEventListener() {}
   close() {}
 }
 
 const Stack = createNativeStackNavigator();
 
-/** Renders a screen on a live connection whose requests get these answers; any other request fails. */
-export function renderScreen(screen: ReactElement, given: Answers = {}) {
+/** Gives every connection made from now on these answers; any other request fails. */
+export function fakeRequests(given: Answers) {
   const answers: Answers = { 'GET /restaurant': restaurant, ...given };
   const request = jest.fn(async (route: Route, input?: unknown) => {
     const answer: unknown = answers[route];
@@ -36,7 +36,12 @@ export function renderScreen(screen: ReactElement, given: Answers = {}) {
     return typeof answer === 'function' ? answer(input) : answer;
   });
   jest.spyOn(client, 'createClient').mockReturnValue(request);
+  return request;
+}
 
+/** Renders a screen on a live connection whose requests get these answers. */
+export function renderScreen(screen: ReactElement, given: Answers = {}) {
+  const request = fakeRequests(given);
   const store = createStore();
   const connection = createConnection({
     serverUrl: 'http://localhost',

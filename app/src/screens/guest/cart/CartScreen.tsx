@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { subtotalOf } from '@tableside/core/money';
 import { widths } from '@tableside/design';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
@@ -23,7 +24,11 @@ import {
 } from './notices';
 import { useCheckedLines } from './use-checked-lines';
 
+/** The next screen has Call waiter and Request bill where Send is, and a double tap must not hit them. */
+const DOUBLE_TAP_MS = 500;
+
 export function CartScreen() {
+  const navigation = useNavigation();
   const { t } = useTexts();
   const money = useMoney();
   const { mode, sender, openMenu, openTable } = useOrdering();
@@ -40,6 +45,9 @@ export function CartScreen() {
 
   async function send() {
     if (sender.state.get().sending) return;
+    const tapsOver = new Promise((resolve) =>
+      setTimeout(resolve, DOUBLE_TAP_MS),
+    );
     const result = await sender.send({
       allergies,
       only: (line) => orderable.some(({ id }) => id === line.id),
@@ -47,9 +55,10 @@ export function CartScreen() {
     // With lines left behind, the guest stays to read why.
     if (result?.kind !== 'sent' || result.order.items.length < checked.length)
       return;
+    await tapsOver;
     showToast(t('cart.sent', { number: result.order.number }));
     sender.clearResult();
-    openTable();
+    if (navigation.isFocused()) openTable();
   }
 
   const footer = (
