@@ -1,11 +1,8 @@
 import type { Menu, MenuDish } from './api';
 import { DIET_TAGS, type DietTag } from './diet';
 import type { TextKey } from './guest-texts/catalogue';
-
-type Translate = (
-  key: TextKey,
-  values?: Record<string, string | number>,
-) => string;
+import type { Translate } from './guest-texts/translator';
+import { tableName } from './table-name';
 
 export interface DishFact {
   kind: 'rating' | 'time' | 'servings' | 'weight' | DietTag;
@@ -28,8 +25,9 @@ export function menuSubtitle(
   t: Translate,
 ): string {
   const slot = openSlots.find(({ end }) => end !== '24:00');
+  const isNamed = tableLabel === '' || tableName(tableLabel) === tableLabel;
   return [
-    tableLabel && t('common.table', { label: tableLabel }),
+    isNamed ? tableLabel : t('common.table', { label: tableLabel }),
     slot && t('menu.until', { name: slot.name, time: slot.end }),
   ]
     .filter(Boolean)
