@@ -9,9 +9,9 @@ import { temporaryFolder } from './temporary-folder';
 /** Someone with a role, a guest at the demo's table, or a person who has not signed in. */
 export type Viewer = Role | 'guest' | 'visitor';
 
-/** A fresh `tableside demo` in a folder of its own. */
-export async function startDemo() {
-  const data = temporaryFolder();
+/** `tableside demo` in the given folder, or afresh in a temporary one. */
+export async function startDemo(dir?: string) {
+  const data = dir ? { path: dir, remove() {} } : temporaryFolder();
   const server = await startServerProcess(
     [BUILT_COMMAND, 'demo', '--dir', data.path],
     { TZ: process.env.TZ },
