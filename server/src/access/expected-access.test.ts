@@ -54,6 +54,7 @@ const EXPECTED = {
     'admin manager',
     () => ({ query: { at: '2027-01-15T12:00:00Z' } }),
   ],
+  'GET /menu/dishes/:id/absence': [`${STAFF} guest`, on('dish')],
   'GET /menu/visibility': ['admin manager'],
   'GET /menu/export': ['admin'],
   'POST /menu/import': [
