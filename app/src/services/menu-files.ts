@@ -1,7 +1,56 @@
 import { MENU_FILE_TYPES, type MenuFileFormat } from '@tableside/core/api';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useConnection } from '../live/hooks';
-import { saveFile } from '../platform/files';
+import { saveFile, uploadForm, type PickedFile } from '../platform/files';
+import { keys } from './query-keys';
+
+/** What the admin has overruled in how a file is read. */
+export interface ReadingChoices {
+  columns: Record<string, string>;
+  sheet?: string;
+  encoding?: string;
+  decimalMark?: string;
+}
+
+export interface MenuUpload {
+  file: PickedFile;
+  choices: ReadingChoices;
+}
+
+const CHANGED_BY_IMPORT = [
+  keys.dishes,
+  keys.categories,
+  keys.timeSlots,
+  keys.languages,
+  keys.menuEditor,
+];
+
+/** Sends a menu file, to preview it or to import it. `sent` is how much of it has left, from 0 to 1. */
+export function useImportMenu(dryRun: boolean) {
+  const { request, queryClient } = useConnection();
+  const [sent, setSent] = useState(0);
+  const mutation = useMutation({
+    async mutationFn({ file, choices: { columns, ...rest } }: MenuUpload) {
+      setSent(0);
+      const fields = Object.entries(rest).filter(([, value]) => value);
+      return request('POST /menu/import', {
+        query: { dryRun: String(dryRun) },
+        form: await uploadForm(file, {
+          ...Object.fromEntries(fields),
+          columns: JSON.stringify(columns),
+        }),
+        onProgress: setSent,
+      });
+    },
+    onSuccess() {
+      if (dryRun) return;
+      for (const queryKey of CHANGED_BY_IMPORT)
+        void queryClient.invalidateQueries({ queryKey });
+    },
+  });
+  return { ...mutation, sent };
+}
 
 export function useExportMenu() {
   const { request } = useConnection();

@@ -95,6 +95,8 @@ export const ImportReport = z.object({
   /** What changes besides dishes: languages, categories and time slots. */
   otherChanges: z.array(z.string()),
   columns: z.array(ImportColumn),
+  /** The languages that a column can be set to, named in English. */
+  languages: z.array(z.object({ code: z.string(), name: z.string() })),
   /** The sheets of a workbook that hold anything. */
   sheets: z.array(z.string()),
   /** How a text file was read; null for a workbook. */

@@ -23,11 +23,14 @@ function csvCell(cell: ExportCell, digits: number): string {
 }
 
 function xlsxCell(cell: ExportCell, digits: number): Cell {
-  // Formatted as text, "=…" is no formula even after someone edits the cell.
-  if (typeof cell === 'string')
-    return /^[=+\-@]/.test(cell)
-      ? { value: cell, type: String, format: TEXT_FORMAT }
-      : cell || null;
+  if (typeof cell === 'string') {
+    // The format reads "_x0041_" as a character code, and the library does not escape it.
+    const value = cell.replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_');
+    // Formatted as text, "=…" is no formula even after someone edits the cell.
+    return guarded(cell) === cell
+      ? value || null
+      : { value, type: String, format: TEXT_FORMAT };
+  }
   if (!cell || typeof cell === 'number') return cell;
   return {
     value: Number(plainAmount(cell.minor, digits)),

@@ -44,7 +44,7 @@ export function planCategories(
     const before = pairs.get(category);
     const hasOwnRow = draft.categories.includes(category);
     const name = firstName(category.names);
-    // A dish row that names a category which the sheet lists further down, or has just renamed, means that one.
+    // A dish row may name a category that the sheet lists further down, or renames.
     const meant =
       !hasOwnRow && !before && draft.categories.length > 0
         ? called(name)

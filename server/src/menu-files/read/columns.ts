@@ -6,7 +6,7 @@ import {
   type ColumnUse,
 } from '@tableside/core/menu-columns';
 import { invalid } from '../../http/api-error';
-import { listed, quoted } from '../problems';
+import { quoted } from '../problems';
 import type { StoredMenu } from '../stored-menu';
 import { isFilled, looksLikeAmount, type Cell } from './cell';
 import { readHeader, type HeaderMeaning } from './header';
@@ -42,15 +42,10 @@ const shareOf = (
 /** Whether the cells bear the header out: a "Category" of ids, or a "Status" of dates, does not. */
 function suits(column: Column, field: ColumnField): boolean {
   if (FLAGS.includes(field))
-    return (
-      shareOf(
-        column,
-        (value) => readFlag(value) === undefined && !saysNothing(value),
-      ) <= 0.5
-    );
-  if (field === 'size') return shareOf(column, looksLikeAmount) > 0.5;
+    return shareOf(column, (value) => readFlag(value) === undefined) <= 0.5;
+  if (field === 'size') return shareOf(column, looksLikeAmount) >= 0.5;
   if (field === 'name' || field === 'category')
-    return shareOf(column, (value) => /^\d+$/.test(value)) < 1;
+    return shareOf(column, (value) => /^\d+$/.test(value)) < 0.6;
   return true;
 }
 
@@ -78,7 +73,10 @@ function describeColumns(
     header: text,
     values: rows
       .map((row) => String(row[index] ?? ''))
-      .filter((value) => value && value !== text),
+      .filter(
+        (value) =>
+          !saysNothing(value) && value.toLowerCase() !== text.toLowerCase(),
+      ),
     meaning: readHeader(
       text,
       (code) => isExport || (languages.includes(code) && code !== 'id'),
@@ -125,14 +123,7 @@ function applyChoices(
     { field, lang = isTranslated(field) ? defaultLang : undefined },
   ] of Object.entries(choices)) {
     const column = columns.find((each) => each.key === key);
-    if (!column)
-      throw invalid(
-        'columns',
-        `The file has no column ${quoted(key)}. It has ${listed(
-          columns.map((each) => each.key),
-          20,
-        )}.`,
-      );
+    if (!column) continue;
     claim(columns, column, { field, lang });
     if (column.field !== field)
       throw invalid(

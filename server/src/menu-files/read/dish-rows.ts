@@ -49,12 +49,15 @@ function gather(
   function dishOf({ row, category: names }: SectionRow): Gathered {
     if (!row.has('name')) {
       const continues = row.has('handle')
-        ? row.text('handle') === previous?.first.text('handle')
+        ? nameKey(row.text('handle')) ===
+          nameKey(previous?.first.text('handle'))
         : row.has('variation');
       if (previous && continues) return previous;
       previous = undefined;
       throw new RowError('There is no dish name.');
     }
+    if (/^(sub|grand )?total:?$/i.test(row.text('name') ?? ''))
+      throw new RowError('This is a sum, not a dish.');
     const categoryKey = nameKey(firstName(names));
     const category =
       categories.get(categoryKey) ??
@@ -99,12 +102,18 @@ function gather(
   return [...dishes.values()].filter(({ readings }) => readings.length > 0);
 }
 
+/** One variation's allergens say nothing of another's, so a dish declares them only if every row does. */
+function pooled(
+  a: DishFacts['allergens'],
+  b: DishFacts['allergens'],
+): DishFacts['allergens'] {
+  if (a && b) return distinct([...a, ...b]);
+  return a === b ? a : null;
+}
+
 /** Earlier rows win, except that allergens add up and a diet must hold for every row. */
 function mergeFacts(all: DishFacts[]): DishFacts {
   return all.reduce((merged, later) => {
-    const declared = [merged.allergens, later.allergens].filter(
-      (list) => list !== undefined,
-    );
     const diet = { ...merged.diet };
     for (const tag of ['vegetarian', 'vegan', 'halal'] as const)
       if (later.diet?.[tag] === false) diet[tag] = false;
@@ -113,12 +122,7 @@ function mergeFacts(all: DishFacts[]): DishFacts {
       diet,
       descriptions: { ...later.descriptions, ...merged.descriptions },
       ingredients: { ...later.ingredients, ...merged.ingredients },
-      allergens:
-        declared.length === 0
-          ? undefined
-          : declared.includes(null)
-            ? null
-            : distinct(declared.flatMap((list) => list ?? [])),
+      allergens: pooled(merged.allergens, later.allergens),
     };
   });
 }
@@ -165,6 +169,14 @@ function toDraft(
       : [],
   );
   const facts = mergeFacts(readings.map((reading) => reading.facts));
+  if (
+    facts.allergens === null &&
+    readings.every((reading) => reading.facts.allergens !== null)
+  )
+    problems.note(
+      first.place,
+      'Only some of this dish’s rows list allergens, so they are “not declared”.',
+    );
   const title = distinct(
     first.columns('variationGroup').map((column) => first.textAt(column)),
   )

@@ -1,5 +1,6 @@
 import { distinct } from '@tableside/core/api';
 import { ALLERGENS, DIET_TAGS, type Allergen } from '@tableside/core/diet';
+import { parseIngredients } from '@tableside/core/ingredient-list';
 import { COLUMN_FIELDS, type ColumnField } from '@tableside/core/menu-columns';
 import { splitList } from '../cell-lists';
 import type { DishFacts } from '../drafts';
@@ -134,7 +135,7 @@ export function readFacts(row: Row, problems: Problems): DishFacts {
     ingredients: Object.fromEntries(
       Object.entries(row.texts('ingredients')).map(([lang, text]) => [
         lang,
-        splitList(text),
+        row.exact ? splitList(text) : parseIngredients(text),
       ]),
     ),
     available: readAvailable(row, problems),

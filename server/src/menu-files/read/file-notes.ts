@@ -25,6 +25,14 @@ export function columnNotes(all: Column[], defaultLang: string): string[] {
     ({ header, meaning }) =>
       readAllergen(header)?.length || meaning?.field === 'allergens',
   );
+  const misfits = unused.filter(
+    ({ meaning }) =>
+      meaning &&
+      ['size', 'available', 'hidden', 'category'].includes(meaning.field) &&
+      !columns.some(
+        ({ field }) => field === meaning.field && field === 'category',
+      ),
+  );
   const modifiers = unused.filter(({ header }) => /^modifi/i.test(header));
   return [
     price &&
@@ -39,6 +47,8 @@ export function columnNotes(all: Column[], defaultLang: string): string[] {
       `${keysOf(unusedNames)}: not imported. If these are names, choose their language.`,
     allergens.length > 0 &&
       `${keysOf(allergens)}: not imported. Allergens are read from one column that lists them.`,
+    misfits.length > 0 &&
+      `${keysOf(misfits)}: not imported, though the header suggests a use. Check the columns.`,
     modifiers.length > 0 &&
       'The file names modifier sets but not their choices or prices. Add those as options in the dish editor.',
     ...guessed.map(

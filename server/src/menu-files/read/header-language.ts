@@ -1,3 +1,4 @@
+import { distinct } from '@tableside/core/api';
 import { canonicalLang } from '@tableside/core/translation';
 import { lookupIn } from './words';
 
@@ -22,6 +23,13 @@ const NICKNAMES: [string, string][] = [
 
 export const languageName = (code: string, inLang = 'en'): string =>
   new Intl.DisplayNames([inLang], { type: 'language' }).of(code) ?? code;
+
+/** The given languages, then the usual ones. */
+export const languageChoices = (first: string[]) =>
+  distinct([...first, ...USUAL, 'id']).map((code) => ({
+    code,
+    name: languageName(code),
+  }));
 
 const languageCalled = lookupIn([
   ...[...USUAL, 'id', 'no'].map(

@@ -5,7 +5,7 @@ export const HEADER_WORDS: [ColumnField, Record<string, string>][] = [
   [
     'name',
     {
-      en: 'dish name, item name, product name, food name, menu item name, name, dish, menu item, item, product, title, item title, food item, food, drink, beverage, meal, dishes, items, products, particulars, menu name',
+      en: 'dish name, item name, product name, food name, items name, menu item name, name, dish, menu item, item, product, title, item title, food item, food, drink, beverage, meal, dishes, items, products, particulars, menu name, menu',
       es: 'nombre, nombre del plato, nombre del producto, nombre del artículo, plato, platillo, producto, artículo',
       fr: 'nom, nom du plat, nom du produit, nom de l’article, plat, produit, article, désignation, libellé, intitulé',
       de: 'artikelname, produktname, gericht, speise, bezeichnung, artikel, produkt',
@@ -16,7 +16,7 @@ export const HEADER_WORDS: [ColumnField, Record<string, string>][] = [
       pl: 'nazwa, danie, potrawa',
       tr: 'ürün adı, ürün, yemek, isim, ad, adı',
       ru: 'название, наименование, блюдо, товар',
-      uk: 'назва, страва',
+      uk: 'назва, страва, меню',
       sv: 'namn, navn, nimi',
       id: 'nama, nama menu, nama produk, nama makanan',
       vi: 'tên món, tên, món',
@@ -43,7 +43,7 @@ export const HEADER_WORDS: [ColumnField, Record<string, string>][] = [
       cs: 'cena',
       tr: 'fiyat, fiyatı',
       ru: 'цена, стоимость',
-      uk: 'ціна',
+      uk: 'ціна, гривні, грн',
       sv: 'pris, hinta',
       ro: 'preț',
       hu: 'ár',

@@ -31,7 +31,7 @@ const MEANINGS = new Map(
 const UNSURE = MEANINGS.size;
 const SIZES = new Set(phrases(SIZE_WORDS));
 const NOT_SOLD_AT = new Set(phrases(NOT_A_SALE_PRICE));
-const MEASURE = /^\d+( \d+)? (cl|ml|l|oz|cm|in|inch|g|kg|pcs?|pieces)$/;
+const MEASURE = /(?:^| )\d+( \d+)? (cl|ml|l|oz|cm|in|inch|g|kg|pcs?|pieces)$/;
 
 const meaningOf = (words: string[]) => MEANINGS.get(words.join(' '));
 
@@ -64,7 +64,9 @@ function withLanguage(
 function asPrice(words: string[]): HeaderMeaning | undefined {
   const rest = words.filter((word) => !isPriceWord(word));
   const size = rest.join(' ');
-  if (SIZES.has(size) || MEASURE.test(size))
+  // 'Large', '50 cl' or 'Large (12")'
+  const unmeasured = size.replace(MEASURE, '').replace(/ \d+$/, '');
+  if (SIZES.has(unmeasured) || (size && !unmeasured))
     return { field: 'size', rank: UNSURE };
   if (rest.length < words.length && !rest.some((word) => NOT_SOLD_AT.has(word)))
     return { field: 'price', rank: UNSURE };
@@ -80,6 +82,7 @@ export function readHeader(
 ): HeaderMeaning | undefined {
   if (typeof header === 'number' || header.length > LONGEST_HEADER)
     return undefined;
+  if (/^\p{Sc}$/u.test(header)) return { field: 'price', rank: UNSURE };
   const spaced = header.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2');
   const words = wordsOf(spaced);
   const known = meaningOf(words) ?? withLanguage(words, isExpected);
@@ -123,8 +126,19 @@ export function findHeader(rows: Cell[][]): Header {
   const candidates = firstDish < 0 ? counts : counts.slice(0, firstDish);
   if (known > 0)
     return { index: candidates.indexOf(Math.max(...candidates)), known };
-  const index = rows.findIndex((row) => row.filter(isFilled).length > 1);
-  return { index: rows[index]?.some(looksLikeAmount) ? -1 : index, known };
+  // In words that we do not know, it is the fullest row above the first amounts.
+  const start = rows.findIndex(
+    (row) => row.filter(isFilled).length > 1 && row.some(looksLikeAmount),
+  );
+  const widths = rows
+    .slice(0, start < 0 ? 1 : start)
+    .map((row) => row.filter(isFilled).length);
+  return {
+    index: widths.lastIndexOf(
+      Math.max(2, ...widths.slice(-ROWS_SEARCHED_FOR_HEADER)),
+    ),
+    known,
+  };
 }
 
 const sizeHeaders =

@@ -25,6 +25,9 @@ const CURRENCY_WORDS = new Set(
 
 const opposite = (mark: string): DecimalMark => (mark === ',' ? '.' : ',');
 
+const wordsBeside = (text: string): string =>
+  phraseOf(text.replace(/\p{Nd}/gu, ''));
+
 const signOf = (currency: string): string | undefined =>
   new Intl.NumberFormat('en', {
     style: 'currency',
@@ -43,7 +46,8 @@ export class Prices {
   private readonly chosenMark: DecimalMark | undefined;
   private readonly marksSeen: Set<DecimalMark | undefined>;
   private readonly hasHundreds: boolean;
-  private readonly wordsSeen = new Set(['']);
+  private readonly usualWords: string;
+  private readonly noted = new Set(['']);
 
   constructor(
     columns: Column[],
@@ -57,6 +61,13 @@ export class Prices {
     this.restaurant = restaurant;
     this.problems = problems;
     this.chosenMark = chosenMark;
+    const words = values.map(wordsBeside).sort();
+    const middle = words[Math.floor(words.length / 2)] ?? '';
+    this.usualWords =
+      words.filter((each) => each === middle).length >
+      Math.max(1, words.length / 2)
+        ? middle
+        : '';
     this.marksSeen = new Set(values.map(decimalMarkIn));
     this.hasHundreds = values.some((value) => /^\D*[1-9]\d\d\D*$/.test(value));
   }
@@ -76,7 +87,7 @@ export class Prices {
       throw new RowError(
         `The price ${quoted(text)} cannot be used. ${amount.message}`,
       );
-    this.noteWords(row, text, amount.minor);
+    this.checkWords(row, text, amount.minor);
     return amount.minor;
   }
 
@@ -89,30 +100,32 @@ export class Prices {
     const inThousands =
       COUNTED_IN_THOUSANDS.includes(currency) ||
       (digits < 3 &&
-        !this.marksSeen.has(opposite(opposite(mark))) &&
+        !this.marksSeen.has(mark === ',' ? ',' : '.') &&
         (this.marksSeen.has(opposite(mark)) || this.hasHundreds));
     return inThousands ? opposite(mark) : undefined;
   }
 
-  /** Says once that a word or sign beside the figures, such as "from" or a foreign "$", was dropped. */
-  private noteWords(row: Row, text: string, minor: number): void {
+  /** A word beside the figures must be a currency: "from 5" and "5 per kg" are not prices. */
+  private checkWords(row: Row, text: string, minor: number): void {
     const sign = /\p{Sc}/u.exec(text.normalize('NFKC'))?.[0] ?? '';
-    const words = phraseOf(text.replace(/\p{Nd}/gu, ''));
-    if (this.wordsSeen.has(sign + words)) return;
-    this.wordsSeen.add(sign + words);
+    const words = wordsBeside(text);
+    if (this.noted.has(sign + words)) return;
     const { currency, currencyDigits: digits } = this.restaurant;
     const code = words.toUpperCase();
-    const reading = `${quoted(text)} and prices like it are read as`;
-    const amount = `${plainAmount(minor, digits)} ${currency}`;
+    const isKnown = !words || code === currency || CURRENCY_WORDS.has(words);
     if (
-      (sign && !signOf(currency)?.includes(sign)) ||
-      (code !== currency && currencyDigits(code) !== undefined)
+      !isKnown &&
+      words !== this.usualWords &&
+      currencyDigits(code) === undefined
     )
+      throw new RowError(
+        `The price ${quoted(text)} says more than an amount. Leave only the amount.`,
+      );
+    this.noted.add(sign + words);
+    if (!isKnown || (sign && !signOf(currency)?.includes(sign)))
       this.problems.note(
         row.place,
-        `${reading} ${amount}, the restaurant’s currency. Nothing is converted.`,
+        `${quoted(text)} is read as ${plainAmount(minor, digits)} ${currency}, and likewise other prices written that way. Nothing is converted.`,
       );
-    else if (words && code !== currency && !CURRENCY_WORDS.has(words))
-      this.problems.note(row.place, `${reading} plain amounts: ${amount}.`);
   }
 }

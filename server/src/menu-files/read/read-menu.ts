@@ -1,17 +1,30 @@
-import type { ImportReport, ImportSettings } from '@tableside/core/api';
+import {
+  distinct,
+  type ImportReport,
+  type ImportSettings,
+  type Restaurant,
+} from '@tableside/core/api';
 import { columnUseText } from '@tableside/core/menu-columns';
 import type { MenuDraft } from '../drafts';
-import { listed, shortened, type Place, type Problems } from '../problems';
+import { invalid } from '../../http/api-error';
+import {
+  listed,
+  quoted,
+  shortened,
+  type Place,
+  type Problems,
+} from '../problems';
 import type { StoredMenu } from '../stored-menu';
 import { assignColumns, type Column } from './columns';
 import { readDishRows } from './dish-rows';
 import { readExportedRows } from './exported-rows';
 import { columnNotes, noteOddPrices } from './file-notes';
+import { languageChoices } from './header-language';
 import { Prices } from './prices';
 import { byField, Row } from './row';
 import { readSections } from './sections';
 import { readSheets } from './sheets';
-import { pickTables, placeOf } from './tables';
+import { pickTables, placeOf, type Table } from './tables';
 
 export interface Reading {
   draft: MenuDraft;
@@ -20,7 +33,7 @@ export interface Reading {
   /** How the file was read, for the admin to check. */
   method: Pick<
     ImportReport,
-    'columns' | 'sheets' | 'encoding' | 'decimalMarkMatters'
+    'columns' | 'languages' | 'sheets' | 'encoding' | 'decimalMarkMatters'
   >;
 }
 
@@ -31,6 +44,72 @@ const describe = (column: Column) => ({
   use: columnUseText(column),
 });
 
+interface Assigned {
+  table: Table;
+  columns: Column[];
+}
+
+const headerPlace = ({ place }: Table): Place => ({
+  ...place,
+  row: Math.max(place.row, 1),
+});
+
+/** The columns of all sheets, each key once. */
+function listColumns(
+  assigned: Assigned[],
+  { columns: choices = {} }: ImportSettings,
+): Column[] {
+  const all = assigned
+    .flatMap(({ columns }) => columns)
+    .filter((column) => column.header || column.values.length > 0);
+  const keys = distinct(all.map(({ key }) => key));
+  const unknown = Object.keys(choices).find((key) => !keys.includes(key));
+  if (unknown !== undefined)
+    throw invalid(
+      'columns',
+      `The file has no column ${quoted(unknown)}. It has ${listed(keys, 20)}.`,
+    );
+  return keys.flatMap((key) => all.find((column) => column.key === key) ?? []);
+}
+
+function readDraft(
+  assigned: Assigned[],
+  prices: Prices,
+  restaurant: Restaurant,
+  problems: Problems,
+): MenuDraft {
+  const tables = assigned.map(({ table, columns }) => ({
+    table,
+    columns: byField(columns),
+  }));
+  if (tables.every(({ columns }) => columns('rowType').length > 0)) {
+    const rows = tables.flatMap(({ table, columns }) =>
+      table.rows.map(
+        (cells, index) => new Row(placeOf(table, index), cells, columns),
+      ),
+    );
+    return readExportedRows(rows, prices, restaurant.defaultLang, problems);
+  }
+  const sections = tables.flatMap(({ table, columns }) => {
+    if (columns('rowType').length > 0)
+      problems.skip(
+        headerPlace(table),
+        'An exported sheet is imported by itself. Choose it.',
+      );
+    else if (columns('name').length > 0)
+      return readSections(table, columns, problems);
+    else
+      problems.skip(
+        headerPlace(table),
+        'No column holds the names of dishes. Choose which one does.',
+      );
+    return [];
+  });
+  const dishes = readDishRows(sections, prices, restaurant, problems);
+  noteOddPrices(dishes, problems);
+  return { dishes, categories: [], slots: [], languages: [] };
+}
+
 export async function readMenu(
   bytes: Buffer,
   settings: ImportSettings,
@@ -40,65 +119,45 @@ export async function readMenu(
   const { restaurant } = menu;
   const { sheets, encoding } = await readSheets(bytes, settings.encoding);
   const tables = pickTables(sheets, settings.sheet);
-  const header = { ...tables[0].place, row: Math.max(tables[0].place.row, 1) };
-  const all = assignColumns(
-    tables[0].header,
-    tables.flatMap(({ rows }) => rows),
-    menu,
-    settings.columns,
-  );
-  const columns = byField(all);
-  const prices = new Prices(all, restaurant, problems, settings.decimalMark);
+  const header = tables.map(headerPlace)[0] ?? { row: 1 };
+  const assigned = tables.map((table) => ({
+    table,
+    columns: assignColumns(table.header, table.rows, menu, settings.columns),
+  }));
+  const columns = listColumns(assigned, settings);
 
   const sheetNames = encoding ? [] : sheets.map(({ name }) => name);
-  const unread = sheetNames.filter(
-    (name) => !tables.some((table) => table.name === name),
-  );
-  if (unread.length > 0 && !settings.sheet)
+  const read = tables.map(({ name }) => name);
+  if (sheetNames.length > 1 && !settings.sheet)
     problems.note(
       header,
-      `Sheets with other columns are not read: ${listed(unread)}. Choose one to import it by itself.`,
+      `Of the workbook’s ${sheetNames.length} sheets, these are read: ${listed(read, 30)}.`,
     );
   if (encoding && !settings.encoding && !/^(UTF|ASCII)/.test(encoding))
     problems.note(
       header,
       `The file does not state its encoding and is read as ${encoding}. If letters look wrong, choose another.`,
     );
-  for (const note of columnNotes(all, restaurant.defaultLang))
-    problems.note(header, note);
+  for (const { table, columns: own } of assigned)
+    for (const note of columnNotes(own, restaurant.defaultLang))
+      problems.note(headerPlace(table), note);
 
-  let draft: MenuDraft = {
-    dishes: [],
-    categories: [],
-    slots: [],
-    languages: [],
-  };
-  if (columns('rowType').length > 0) {
-    const rows = tables.flatMap((table) =>
-      table.rows.map(
-        (cells, index) => new Row(placeOf(table, index), cells, columns),
-      ),
-    );
-    draft = readExportedRows(rows, prices, restaurant.defaultLang, problems);
-  } else if (columns('name').length > 0) {
-    const sections = tables.flatMap((table) =>
-      readSections(table, columns, problems),
-    );
-    draft.dishes = readDishRows(sections, prices, restaurant, problems);
-    noteOddPrices(draft.dishes, problems);
-  } else
-    problems.skip(
-      header,
-      'No column holds the names of dishes. Choose which one does.',
-    );
-
+  const prices = new Prices(
+    assigned.flatMap((each) => each.columns),
+    restaurant,
+    problems,
+    settings.decimalMark,
+  );
+  const draft = readDraft(assigned, prices, restaurant, problems);
   return {
     draft,
     header,
     method: {
-      columns: all
-        .filter((column) => column.header || column.values.length > 0)
-        .map(describe),
+      columns: columns.map(describe),
+      languages: languageChoices([
+        ...menu.languages.map(({ code }) => code),
+        ...columns.flatMap(({ lang }) => lang ?? []),
+      ]),
       sheets: sheetNames,
       encoding,
       decimalMarkMatters: prices.markMattered,

@@ -2,7 +2,7 @@ import { distinct } from '@tableside/core/api';
 import { RowError } from '../problems';
 import { isFilled, type Cell } from './cell';
 import type { Column } from './columns';
-import { isPriceWord } from './header';
+import { isPriceWord, readHeader } from './header';
 import type { Prices } from './prices';
 import type { SectionRow } from './sections';
 import { saysNothing } from './value-words';
@@ -17,11 +17,31 @@ export const PLAIN_SIZE = 'Regular';
 
 /** "Price (Large)" is the size "Large". */
 function sizeLabel(header: Cell[], { index, key }: Column): string {
-  const words = String(header[index] || key).split(/[\s_()[\]]+/);
+  const words = String(header[index] || key).split(/[\s_]+/);
   const label = words
     .filter((word) => !isPriceWord(word) && !/^[-–:]?$/.test(word))
-    .join(' ');
+    .join(' ')
+    .replace(/^[([](.*)[)\]]$/, '$1');
   return label.charAt(0).toUpperCase() + label.slice(1) || PLAIN_SIZE;
+}
+
+const sectionSizes = new WeakMap<Cell[], Column[]>();
+
+/** A section's own header can name sizes where the first had one price, or nothing. */
+function sizesOf({ row, header }: SectionRow): Column[] {
+  const sizes = sectionSizes.get(header) ?? [
+    ...[
+      ...row.columns('price'),
+      ...row.columns('ignore').filter(({ chosen }) => !chosen),
+    ].filter(
+      (column) =>
+        header[column.index] !== column.header &&
+        readHeader(header[column.index] ?? '')?.field === 'size',
+    ),
+    ...row.columns('size'),
+  ];
+  sectionSizes.set(header, sizes);
+  return sizes;
 }
 
 /** An unquoted "7,50" in a comma-separated file becomes two cells and pushes the rest along. */
@@ -51,11 +71,12 @@ function assertAligned({ row, header }: SectionRow, priced: Column[]): void {
 /** What a row offers. Empty only if the file has no prices at all. */
 export function readOffers(section: SectionRow, prices: Prices): Offer[] {
   const { row, header } = section;
-  const sizes = row.columns('size');
-  const priced = [
-    ...[...row.columns('price'), ...row.columns('priceCents')].slice(0, 1),
-    ...sizes,
-  ];
+  const sizes = sizesOf(section);
+  const plain = [...row.columns('price'), ...row.columns('priceCents')].slice(
+    0,
+    1,
+  );
+  const priced = distinct([...plain, ...sizes]);
   assertAligned(section, priced);
   // Square spells a variation out both whole ("Small, Red") and by option.
   const parts = distinct(

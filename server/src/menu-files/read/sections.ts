@@ -2,8 +2,9 @@ import type { Texts } from '@tableside/core/translation';
 import { splitList } from '../cell-lists';
 import { firstName } from '../drafts';
 import { listed, type Problems } from '../problems';
-import { isFilled, looksLikeAmount, type Cell } from './cell';
+import { isFilled, type Cell } from './cell';
 import { readHeader } from './header';
+import { isHeader, movesColumns, PRICES } from './later-headers';
 import { Row, type ColumnsByField } from './row';
 import { placeOf, type Table } from './tables';
 
@@ -12,41 +13,6 @@ export interface SectionRow {
   category: Texts;
   /** The header above it, which names this section's sizes. */
   header: Cell[];
-}
-
-const PRICES = ['price', 'priceCents', 'size'] as const;
-
-function isHeader(row: Row, first: Cell[]): boolean {
-  const filled = row.cells.filter(isFilled);
-  if (filled.length < 2) return false;
-  if (row.cells.every((cell, index) => cell === (first[index] ?? '')))
-    return true;
-  if (
-    filled.some(
-      (cell) => looksLikeAmount(cell) && readHeader(cell)?.field !== 'size',
-    )
-  )
-    return false;
-  const fields = filled.map((cell) => readHeader(cell)?.field);
-  return (
-    fields.includes('price') ||
-    fields.filter((field) => field === 'size').length > 1
-  );
-}
-
-/** Whether a later header puts something else where the first had names or prices. */
-function movesColumns({ cells, columns }: Row): boolean {
-  const priced = PRICES.flatMap(columns).map(({ index }) => index);
-  return cells.some((cell, index) => {
-    const field = readHeader(cell)?.field;
-    if (field === 'name')
-      return !columns('name').some((column) => column.index === index);
-    return (
-      field !== undefined &&
-      priced.includes(index) &&
-      !PRICES.some((price) => price === field)
-    );
-  });
 }
 
 /** Square writes "Drinks > Hot (2I7RGOAKS7B3EZAWQDGIRNHS)". */
@@ -77,6 +43,37 @@ function titleIn(row: Row, lang: string): Texts | undefined {
     /\p{L}/u.test(String(text))
     ? { [lang]: String(text) }
     : undefined;
+}
+
+/** A header such as "Curries | Half | Full" is its section's title too. */
+function nameCellTitle(header: Row, lang: string): Texts | undefined {
+  const title = header.text('name');
+  return title && readHeader(title)?.field !== 'name'
+    ? { [lang]: title }
+    : undefined;
+}
+
+/** Where the header repeats, the first section's title is just above it or in it, like the others'. */
+function openingTitle(
+  table: Table,
+  rows: Row[],
+  headers: Set<Row>,
+  lang: string,
+): Texts | undefined {
+  const [later] = headers;
+  if (!later) return undefined;
+  const asRow = (cells: Cell[] = []) =>
+    new Row(table.place, cells, later.columns);
+  if (
+    rows.some(
+      (row, index) => headers.has(rows[index + 1] ?? row) && titleIn(row, lang),
+    )
+  )
+    return titleIn(
+      asRow(table.above.findLast((cells) => cells.some(isFilled))),
+      lang,
+    );
+  return nameCellTitle(later, lang) && nameCellTitle(asRow(table.header), lang);
 }
 
 /** Merged cells leave a category on the first row of its run only. */
@@ -114,30 +111,11 @@ export function readSections(
       'Each category is written once, so it is applied to the rows beneath it.',
     );
 
-  const inHeader = (row: Row) => {
-    const title = row.text('name');
-    return title && readHeader(title)?.field !== 'name' && !hasCategories
-      ? { [lang]: title }
-      : undefined;
-  };
-  let heading: Texts | undefined;
-  if (headers.size > 0) {
-    // Where the header repeats, the first section's title is in it or just above it, like the others'.
-    const above = new Row(
-      table.place,
-      table.above.findLast((cells) => cells.some(isFilled)) ?? [],
-      columns,
-    );
-    const titled = filled.some(
-      (row, index) =>
-        titleIn(row, lang) && headers.has(filled[index + 1] ?? row),
-    );
-    heading = titled
-      ? titleIn(above, lang)
-      : [...headers].some(inHeader)
-        ? inHeader(new Row(table.place, table.header, columns))
-        : undefined;
-  }
+  const titleInHeader = (row: Row) =>
+    hasCategories ? undefined : nameCellTitle(row, lang);
+  let heading = hasCategories
+    ? undefined
+    : openingTitle(table, filled, headers, lang);
 
   const found: SectionRow[] = [];
   const headings: string[] = heading ? [firstName(heading)] : [];
@@ -146,7 +124,7 @@ export function readSections(
   filled.forEach((row, index) => {
     if (headers.has(row)) {
       header = row.cells;
-      heading = inHeader(row) ?? heading;
+      heading = titleInHeader(row) ?? heading;
       moved = movesColumns(row);
       return;
     }

@@ -55,7 +55,7 @@ function readText(bytes: Buffer, encoding: string): Cell[][] {
 export async function readSheets(
   bytes: Buffer,
   chosenEncoding?: string,
-): Promise<{ sheets: [Sheet, ...Sheet[]]; encoding: string | null }> {
+): Promise<{ sheets: Sheet[]; encoding: string | null }> {
   const encoding = isWorkbook(bytes)
     ? null
     : chosenEncoding || (detect(bytes) ?? 'UTF-8');
@@ -69,9 +69,9 @@ export async function readSheets(
     );
   if (rows.some((row) => row.findLastIndex(isFilled) >= MOST_COLUMNS))
     throw tooLarge(`The file has more than ${MOST_COLUMNS} columns.`);
-  const [first, ...others] = all.filter((sheet) =>
+  const sheets = all.filter((sheet) =>
     sheet.rows.some((row) => row.some(isFilled)),
   );
-  if (!first) throw invalid('file', 'The file is empty.');
-  return { sheets: [first, ...others], encoding };
+  if (sheets.length === 0) throw invalid('file', 'The file is empty.');
+  return { sheets, encoding };
 }

@@ -2,7 +2,7 @@ import { invalid } from '../../http/api-error';
 import { listed, quoted, type Place } from '../problems';
 import type { Cell, Sheet } from './cell';
 import { findHeader, readHeader } from './header';
-import { phraseOf } from './words';
+import { PRICES } from './later-headers';
 
 /** A sheet, split at its header. */
 export interface Table {
@@ -14,22 +14,13 @@ export interface Table {
   rows: Cell[][];
 }
 
-/** Equal for sheets whose columns mean the same, whatever they call the dishes' one. */
-function layoutOf(header: Cell[]): string {
-  const meanings = header.map((cell) => {
-    const meaning = readHeader(cell);
-    return meaning
-      ? `${meaning.field}:${meaning.lang}`
-      : phraseOf(String(cell));
-  });
-  return meanings.join().replace(/,+$/, '');
-}
+const hasPrices = (header: Cell[]): boolean =>
+  header.some((cell) =>
+    PRICES.some((field) => field === readHeader(cell)?.field),
+  );
 
-/** The chosen sheet, or else the one most like a menu together with those laid out the same way. */
-export function pickTables(
-  sheets: Sheet[],
-  chosen?: string,
-): [Table, ...Table[]] {
+/** The chosen sheet, or else every one whose header has prices, or else the one most like a menu. */
+export function pickTables(sheets: Sheet[], chosen?: string): Table[] {
   const candidates = sheets
     .filter(({ name }) => !chosen || name === chosen)
     .map(({ name, rows }) => {
@@ -49,26 +40,16 @@ export function pickTables(
       'sheet',
       `The file has no sheet ${quoted(chosen ?? '')}. It has ${listed(sheets.map(({ name }) => name))}.`,
     );
-  const alike = candidates.filter(
-    (other) =>
-      other !== best &&
-      best.known > 0 &&
-      layoutOf(other.header) === layoutOf(best.header),
+  const priced = candidates.filter(({ header }) => hasPrices(header));
+  return (priced.length > 0 ? priced : [best]).map(
+    ({ name, index, header, above, rows }) => ({
+      name,
+      header,
+      above,
+      rows,
+      place: { row: index + 1, sheet: priced.length > 1 ? name : undefined },
+    }),
   );
-  const toTable = ({
-    name,
-    index,
-    header,
-    above,
-    rows,
-  }: typeof best): Table => ({
-    name,
-    header,
-    above,
-    rows,
-    place: { row: index + 1, sheet: alike.length > 0 ? name : undefined },
-  });
-  return [toTable(best), ...alike.map(toTable)];
 }
 
 export const placeOf = ({ place }: Table, index: number): Place => ({
