@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     ...layout.row,
     gap: space.md,
     minHeight: sizes.touch,
+    paddingVertical: space.xs,
     borderRadius: radius.row,
   },
 });

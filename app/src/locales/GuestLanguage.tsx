@@ -1,12 +1,13 @@
 import type { Menu } from '@tableside/core/api';
 import { shippedLangFor } from '@tableside/core/guest-texts/catalogue';
 import { en } from '@tableside/core/guest-texts/en';
+import { createTexts } from '@tableside/core/guest-texts/translator';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactNode } from 'react';
 import { layout } from '../components/layout';
 import { Direction } from '../platform/Direction';
 import { loadCatalogue } from './catalogues';
-import { createTexts, TextsContext } from './texts';
+import { TextsContext } from './texts';
 import { useWantedLang } from './wanted-lang';
 
 interface Props {
@@ -25,7 +26,7 @@ export function GuestLanguage({ menu, children }: Props) {
     queryKey: ['catalogue', shippedLang],
     queryFn: loadCatalogue[shippedLang],
     initialData: shippedLang === 'en' ? en : undefined,
-    staleTime: 'static',
+    staleTime: Infinity,
   });
   // The last catalogue stands in while the next loads, so that a switch unmounts nothing.
   const [catalogue, setCatalogue] = useState(data);

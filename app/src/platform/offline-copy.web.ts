@@ -3,12 +3,9 @@ const STATIC_PATH = /^\/(_expo|assets)\//;
 const DELAY_MS = 3000;
 
 /** Stores this build's page and each of its files that gets used, for `public/service-worker.js` to serve. */
-async function storeBuild(): Promise<void> {
+async function storeBuild(scripts: string[]): Promise<void> {
   await navigator.serviceWorker.register('/service-worker.js');
   // Script names hold a hash of their contents, so they name the build.
-  const scripts = [...document.scripts].flatMap(({ src }) =>
-    src ? new URL(src).pathname : [],
-  );
   const build = scripts.find((path) => path.includes('/index-')) ?? '';
   const page = await fetch('/');
   // A newer build has been deployed since this page loaded, and will store itself.
@@ -37,6 +34,10 @@ async function storeBuild(): Promise<void> {
 /** Browsers offer service workers only over https and on localhost. */
 export function keepOfflineCopy(): void {
   if (__DEV__ || !window.isSecureContext) return;
+  // Read now, before lazy chunks add scripts of their own.
+  const scripts = [...document.scripts].flatMap(({ src }) =>
+    src ? new URL(src).pathname : [],
+  );
   // Without a copy the app still works online, and the next visit tries again.
-  setTimeout(() => storeBuild().catch(() => {}), DELAY_MS);
+  setTimeout(() => storeBuild(scripts).catch(() => {}), DELAY_MS);
 }

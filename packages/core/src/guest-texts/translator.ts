@@ -22,10 +22,11 @@ export function createTexts(
   shipped: Catalogue,
   own: Record<string, string> = {},
 ): Translator {
-  // Keys are flat and hold dots, so the separator is one that never occurs.
+  // Keys are flat and hold dots, so the separator is one that never occurs. A placeholder is a
+  // plain word, because i18n-js makes a regular expression of whatever an owner types into one.
   const i18n = new I18n(
     { en: { ...shipped, ...own } },
-    { defaultSeparator: '|' },
+    { defaultSeparator: '|', placeholder: /%\{(\w+)\}/g },
   );
   const numbers = new Intl.NumberFormat(lang);
   const rtl = isRightToLeft(lang);
