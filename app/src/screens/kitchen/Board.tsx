@@ -4,6 +4,7 @@ import { colors, radius, space } from '@tableside/design';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../../components/layout';
+import { Place } from '../../components/SteadyButton';
 import { SteadyList } from '../../components/SteadyList';
 import { Text } from '../../components/Text';
 import { COLUMNS } from './columns';
@@ -41,8 +42,10 @@ export function Board({ items, current }: Props) {
     />
   );
 
+  // As the dialog closes, the second half of a double tap would land on the board.
   return (
-    <>
+    <Place at={String(!opened)}>
+      {' '}
       {wide ? (
         <View style={styles.columns}>
           {QUEUE_STATUSES.map((column) => (
@@ -62,8 +65,8 @@ export function Board({ items, current }: Props) {
       )}
       {opened && (
         <TicketDialog ticket={opened} onClose={() => setOpened(undefined)} />
-      )}
-    </>
+      )}{' '}
+    </Place>
   );
 }
 

@@ -86,8 +86,7 @@ function FinishedTicket({ ticket }: { ticket: Ticket }) {
             action={<StatusBadge status={item.status} />}
             footnote={
               <Text variant="secondary">
-                At {timeOfDay(item.statusAt)}, after{' '}
-                {elapsed(item.sentAt, item.statusAt)}
+                {elapsed(item.sentAt, item.statusAt)} after sending
               </Text>
             }
           />

@@ -42,12 +42,16 @@ export function SoldOutScreen() {
 
   const found = useMemo(() => {
     const matches = searchFor(search);
-    return (dishes ?? []).filter(
-      (dish) =>
-        (!onlyOut || lacksSomething(dish)) &&
-        (search === '' || matches(searchTextOf(dish))),
-    );
-  }, [dishes, search, onlyOut]);
+    const places = new Map(categories?.map(({ id }, place) => [id, place]));
+    const placeOf = (dish: Dish) => places.get(dish.categoryId) ?? 0;
+    return (dishes ?? [])
+      .filter(
+        (dish) =>
+          (!onlyOut || lacksSomething(dish)) &&
+          (search === '' || matches(searchTextOf(dish))),
+      )
+      .sort((a, b) => placeOf(a) - placeOf(b));
+  }, [dishes, categories, search, onlyOut]);
 
   function row(dish: Dish) {
     const name = nameOf(dish.names);

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { useTexts } from '../../locales/texts';
 
 interface Props {
   /** Any item of the order. */
@@ -26,7 +27,9 @@ export function TicketFrame({
   actions,
   children,
 }: Props) {
+  const { t } = useTexts();
   const table = tableName(of.tableLabel);
+  const allergies = of.allergies.map((name) => t(`allergen.${name}`));
   return (
     <Card
       flush
@@ -42,11 +45,11 @@ export function TicketFrame({
         </Text>
         <View style={styles.actions}>{actions}</View>
       </View>
-      {of.allergies.length > 0 && (
+      {allergies.length > 0 && (
         <View style={styles.allergy}>
           <TriangleAlert size={sizes.smallIcon} color={colors.white} />
           <Text weight="bold" color={colors.white} style={layout.fill}>
-            Allergy: {of.allergies.join(', ')}
+            Allergy: {allergies.join(', ').toLowerCase()}
           </Text>
         </View>
       )}

@@ -3,6 +3,7 @@ import { tableName } from '@tableside/core/table-name';
 import { useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { QueryState } from '../../components/States';
+import { Place } from '../../components/SteadyButton';
 import { useLiveStatus } from '../../live/hooks';
 import {
   useBoardItems,
@@ -38,12 +39,15 @@ export function ServiceScreen() {
         {(requests) => (
           <QueryState query={board}>
             {(items) => (
-              <ServiceBoard
-                requests={requests}
-                items={items}
-                current={live && !board.error && !open.error}
-                onCancel={setCancelling}
-              />
+              // As the dialog closes, the second half of a double tap would land on the board.
+              <Place at={String(!cancelling)}>
+                <ServiceBoard
+                  requests={requests}
+                  items={items}
+                  current={live && !board.error && !open.error}
+                  onCancel={setCancelling}
+                />
+              </Place>
             )}
           </QueryState>
         )}

@@ -1,10 +1,11 @@
 import type { LiveSession, Table } from '@tableside/core/api';
 import { tableName } from '@tableside/core/table-name';
 import Check from 'lucide-react-native/icons/check';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import Users from 'lucide-react-native/icons/users';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { showToast } from '../../components/Toast';
 import { useErrorText } from '../../locales/error-text';
@@ -13,10 +14,8 @@ import { useOpenTable } from '../../services/floor';
 import { useMoney, useTimeOfDay } from '../../services/formats';
 
 const BADGES = {
-  open: { tone: 'preparing', icon: Users, label: 'Seated' },
   billRequested: { tone: 'warning', icon: ReceiptText, label: 'Wants bill' },
   paid: { tone: 'served', icon: Check, label: 'Paid' },
-  closed: { tone: 'neutral', icon: Check, label: 'Closed' },
 } as const;
 
 const counted = (count: number, thing: string) =>
@@ -35,6 +34,7 @@ export function TableRow({ table, session, onOpen }: Props) {
   const timeOfDay = useTimeOfDay();
   const money = useMoney();
   const name = tableName(table.label);
+  const status = session?.status;
 
   async function order() {
     const { id } =
@@ -59,8 +59,17 @@ export function TableRow({ table, session, onOpen }: Props) {
       detail={facts.join(' · ')}
       onPress={session && (() => onOpen(session.id))}
     >
-      {session && <Badge {...BADGES[session.status]} />}
-      {(!session || session.status === 'open') && (
+      {(status === 'billRequested' || status === 'paid') && (
+        <Badge {...BADGES[status]} />
+      )}
+      {session && (
+        <IconButton
+          icon={EllipsisVertical}
+          label={`Options for ${name}`}
+          onPress={() => onOpen(session.id)}
+        />
+      )}
+      {status !== 'paid' && (
         <Button
           look={session ? 'filled' : 'outlined'}
           label="Order"
