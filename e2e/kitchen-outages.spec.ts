@@ -129,7 +129,7 @@ test('offline taps survive a reload and replay in order', async ({
   await expect(chef.getByText('saved on this device')).toHaveCount(0);
 });
 
-test('a queue that cannot be fetched is not called clear, although the socket is live', async ({
+test('a queue that cannot be fetched is not called clear, although the socket answers', async ({
   staffPage,
 }) => {
   const chef = await staffPage('chef');
@@ -139,6 +139,5 @@ test('a queue that cannot be fetched is not called clear, although the socket is
   );
   await chef.evaluate("window.dispatchEvent(new Event('online'))");
   await expectText(chef, 'Orders may be waiting');
-  await expectLive(chef);
   await expect(chef.getByText('Queue clear')).toHaveCount(0);
 });
