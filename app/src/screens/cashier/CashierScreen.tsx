@@ -1,17 +1,23 @@
 import type { LiveSession } from '@tableside/core/api';
 import { tableName } from '@tableside/core/table-name';
+import { sizes } from '@tableside/design';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { Badge } from '../../components/Badge';
+import { layout } from '../../components/layout';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { SearchedRows } from '../../components/SearchedRows';
 import { Empty, QueryState } from '../../components/States';
+import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useMoney, useTimeOfDay } from '../../services/formats';
 import { useSessions } from '../../services/reads';
 
 const URGENCY: LiveSession['status'][] = ['billRequested', 'paid', 'open'];
+
+const byUrgency = (a: LiveSession, b: LiveSession) =>
+  URGENCY.indexOf(a.status) - URGENCY.indexOf(b.status);
 
 const titleOf = ({ tableLabel }: LiveSession) => tableName(tableLabel);
 
@@ -27,7 +33,13 @@ export function CashierScreen() {
               message="A table appears here as soon as guests join it."
             />
           ) : (
-            <OpenTables sessions={sessions} />
+            <SearchedRows
+              label="Search tables"
+              records={[...sessions].sort(byUrgency)}
+              textOf={titleOf}
+            >
+              {(session) => <OpenTable key={session.id} session={session} />}
+            </SearchedRows>
           )
         }
       </QueryState>
@@ -35,33 +47,31 @@ export function CashierScreen() {
   );
 }
 
-function OpenTables({ sessions }: { sessions: LiveSession[] }) {
+function OpenTable({ session }: { session: LiveSession }) {
   const navigation = useAppNavigation();
   const money = useMoney();
   const timeOfDay = useTimeOfDay();
-  const byUrgency = [...sessions].sort(
-    (a, b) => URGENCY.indexOf(a.status) - URGENCY.indexOf(b.status),
-  );
+  const { id, status, subtotalMinor, openedAt } = session;
+  const open = () => navigation.navigate('CashierBill', { sessionId: id });
   return (
-    <SearchedRows label="Search tables" records={byUrgency} textOf={titleOf}>
-      {(session) => (
-        <Row
-          key={session.id}
-          testID="open-table"
-          title={titleOf(session)}
-          detail={`${money(session.subtotalMinor)} ordered · since ${timeOfDay(session.openedAt)}`}
-          onPress={() =>
-            navigation.navigate('CashierBill', { sessionId: session.id })
-          }
+    <Row
+      testID="open-table"
+      title={titleOf(session)}
+      detail={`${money(subtotalMinor)} ordered · since ${timeOfDay(openedAt)}`}
+      onPress={open}
+    >
+      {status !== 'open' && (
+        <Touchable
+          onPress={open}
+          style={[layout.row, { minHeight: sizes.touch }]}
         >
-          {session.status === 'billRequested' && (
+          {status === 'paid' ? (
+            <Badge tone="served" icon={CircleCheck} label="Paid" />
+          ) : (
             <Badge tone="warning" icon={ReceiptText} label="Wants the bill" />
           )}
-          {session.status === 'paid' && (
-            <Badge tone="served" icon={CircleCheck} label="Paid" />
-          )}
-        </Row>
+        </Touchable>
       )}
-    </SearchedRows>
+    </Row>
   );
 }

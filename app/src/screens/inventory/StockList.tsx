@@ -17,8 +17,8 @@ const isLow = ({ qty, reorderLevel }: StockItem) => qty <= reorderLevel;
 function levelsOf({ qty, unit, reservedQty, reorderLevel }: StockItem): string {
   return [
     `${quantity(qty, unit)} in stock`,
-    reservedQty > 0 && `${quantity(reservedQty, unit)} on open orders`,
-    `reorder at ${quantity(reorderLevel, unit)}`,
+    reservedQty > 0 && `${quantity(reservedQty)} ordered by guests`,
+    `reorder at ${quantity(reorderLevel)}`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -6,8 +6,9 @@ import { Page } from '../../components/Page';
 import { QueryState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useDashboard } from '../../services/reports';
+import { counted } from '../admin/menu/counted';
 import { Complaints } from './Complaints';
-import { duration, plural } from './figures';
+import { duration } from './duration';
 import { Panel, PanelRow } from './Panel';
 import { SalesChart } from './SalesChart';
 import { Tiles } from './Tiles';
@@ -83,7 +84,7 @@ function LowestRated({ dishes }: { dishes: Dashboard['lowestRated'] }) {
         <PanelRow
           key={dishId}
           title={name}
-          detail={plural(ratingCount, 'rating')}
+          detail={counted(ratingCount, 'rating')}
           figure={`${ratingAvg.toFixed(1)} of 5`}
         />
       ))}

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useMoney } from '../../services/formats';
-import { duration, plural } from './figures';
+import { counted } from '../admin/menu/counted';
+import { duration } from './duration';
 
 export function Tiles({ today }: { today: Dashboard }) {
   const money = useMoney();
@@ -16,7 +17,7 @@ export function Tiles({ today }: { today: Dashboard }) {
         <Tile
           label="Sales today"
           figure={money(salesMinor)}
-          detail={plural(paidBills, 'paid bill')}
+          detail={counted(paidBills, 'paid bill')}
         />
         <Tile
           label="Open tables"
@@ -28,7 +29,7 @@ export function Tiles({ today }: { today: Dashboard }) {
         <Tile
           label="Average prep"
           figure={avgPrepSeconds === null ? '–' : duration(avgPrepSeconds)}
-          detail={`${plural(preparedItems, 'item')}, sent to ready`}
+          detail={`${counted(preparedItems, 'item')}, sent to ready`}
         />
         <Tile
           label="Open complaints"
