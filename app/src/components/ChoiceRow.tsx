@@ -1,21 +1,13 @@
 import { colors, radius, sizes, space } from '@tableside/design';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const ICONS = {
-  radio: [Circle, CircleDot],
-  checkbox: [Square, SquareCheck],
-} as const;
-
 interface Props {
-  kind: keyof typeof ICONS;
+  kind: 'radio' | 'checkbox';
   label: string;
   detail?: string;
   checked: boolean;
@@ -33,7 +25,8 @@ export function ChoiceRow({
   disabled,
   trailing,
 }: Props) {
-  const Icon = ICONS[kind][checked ? 1 : 0];
+  const color = disabled ? colors.line : colors.green;
+  const ticked = checked && kind === 'checkbox';
   return (
     <Touchable
       role={kind}
@@ -42,11 +35,21 @@ export function ChoiceRow({
       onPress={onPress}
       style={styles.row}
     >
-      <Icon
-        size={sizes.icon}
-        color={disabled ? colors.line : colors.green}
-        fill={checked ? colors.brandTint : 'none'}
-      />
+      <View
+        style={[
+          styles.mark,
+          styles[kind],
+          { borderColor: color },
+          ticked && { backgroundColor: color },
+        ]}
+      >
+        {ticked && (
+          <Check size={sizes.tinyIcon} color={colors.white} strokeWidth={3.5} />
+        )}
+        {checked && kind === 'radio' && (
+          <View style={[styles.dot, { backgroundColor: color }]} />
+        )}
+      </View>
       <View style={layout.fill}>
         <Text
           weight={checked ? 'semibold' : 'regular'}
@@ -69,4 +72,15 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.row,
   },
+  mark: {
+    width: sizes.smallIcon,
+    height: sizes.smallIcon,
+    margin: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+  },
+  radio: { borderRadius: radius.pill },
+  checkbox: { borderRadius: space.xs },
+  dot: { width: 10, height: 10, borderRadius: radius.pill },
 });

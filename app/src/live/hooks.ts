@@ -1,5 +1,4 @@
-import type { LiveFrame } from '@tableside/core/live';
-import { createContext, use, useEffect, useEffectEvent, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import type { Connection } from './connection';
 import type { LiveStatus } from './socket';
 import { useObservable } from './use-observable';
@@ -21,13 +20,6 @@ export function useStayLive(wanted = true): void {
 
 export function useLiveStatus(): LiveStatus {
   return useObservable(useConnection().status);
-}
-
-/** Hears every frame, after the cache has taken it in. */
-export function useFrames(listener: (frame: LiveFrame) => void): void {
-  const { onFrame } = useConnection();
-  const hear = useEffectEvent(listener);
-  useEffect(() => onFrame((frame) => hear(frame)), [onFrame]);
 }
 
 /** The server's time, redrawing the caller every `everyMs`. */

@@ -62,7 +62,5 @@ export type RootParams = {
 
 export type RootScreenProps<Name extends keyof RootParams> =
   NativeStackScreenProps<RootParams, Name>;
-export type GuestScreenProps<Name extends keyof GuestParams> =
-  NativeStackScreenProps<GuestParams, Name>;
 export type StaffScreenProps<Name extends keyof StaffParams> =
   NativeStackScreenProps<StaffParams, Name>;
