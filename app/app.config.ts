@@ -1,16 +1,23 @@
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
+const APP_ID = 'app.tableside';
 const serverUrl = process.env.SERVER_URL;
+const facebookAppId = process.env.FACEBOOK_APP_ID;
 
 const config: ExpoConfig = {
   name: 'Tableside',
   slug: 'tableside',
-  scheme: 'tableside',
+  // Google returns to the app's id, and Facebook to a scheme made from its own.
+  scheme: [
+    'tableside',
+    APP_ID,
+    ...(facebookAppId ? [`fb${facebookAppId}`] : []),
+  ],
   version: '0.1.0',
   userInterfaceStyle: 'light',
   ios: {
-    bundleIdentifier: 'app.tableside',
+    bundleIdentifier: APP_ID,
     supportsTablet: true,
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
@@ -18,7 +25,7 @@ const config: ExpoConfig = {
         "The restaurant's server may be on this network.",
     },
   },
-  android: { package: 'app.tableside' },
+  android: { package: APP_ID },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
     'expo-secure-store',

@@ -4,6 +4,7 @@ import { useSignedIn } from '../services/credentials';
 import { Redirect } from './Redirect';
 
 export { DeviceLinkScreen } from '../screens/sign-in/DeviceLinkScreen';
+export { GuestSignInForm } from '../screens/sign-in/GuestSignInForm';
 export { StaffApp } from './StaffApp';
 
 export function SignIn() {

@@ -28,6 +28,32 @@ const EXPECTED = {
 
   'POST /auth/email-code': [ANYONE, withBody({ email: 'someone@example.com' })],
   'POST /auth/verify': [ANYONE, withBody({}), 400],
+  'POST /auth/social': [
+    ANYONE,
+    withBody({ provider: 'google', token: 'none' }),
+    400,
+  ],
+  'POST /auth/device-link': [ANYONE, withBody({}), 400],
+  'POST /auth/switch': [
+    ACCOUNTS,
+    ({ restaurant }) => ({ body: { restaurantId: restaurant.id } }),
+  ],
+  'POST /auth/decline': [
+    ACCOUNTS,
+    ({ restaurant }) => ({ body: { restaurantId: restaurant.id } }),
+    404,
+  ],
+  'POST /sessions/current/account': [
+    'guest',
+    withBody({ accountToken: 'none' }),
+    400,
+  ],
+  'PUT /staff/:userId': [
+    'admin',
+    on('colleague', { roles: ['chef'], active: false }),
+  ],
+  'POST /staff/:userId/device-link': ['admin', on('colleague')],
+  'PATCH /restaurant': ['admin', withBody({ taxPct: 5 })],
   'GET /auth/me': [ACCOUNTS],
   'POST /auth/sign-out': [ACCOUNTS],
   'GET /staff': ['admin'],

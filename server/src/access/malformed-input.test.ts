@@ -172,7 +172,11 @@ test.each(Object.keys(API))('%s answers odd input cleanly', async (route) => {
     fc.asyncProperty(requestsFor(route, records), async (request) =>
       expectCleanAnswer(await caller.attempt(route, request)),
     ),
-    { seed: SEED, numRuns: (body || query) && !file ? TRIES : 5, endOnFailure: true },
+    {
+      seed: SEED,
+      numRuns: (body || query) && !file ? TRIES : 5,
+      endOnFailure: true,
+    },
   );
   // Whatever was accepted must still make a menu.
   expectCleanAnswer(await callers.manager.attempt('GET /menu'));

@@ -5,6 +5,7 @@ import type { Config } from '../config';
 import { newId } from '../db/columns';
 import type { Db } from '../db/schema';
 import type { SharedTx } from '../db/writer';
+import type { AccountCaller } from './callers';
 import { issueToken } from './tokens';
 
 const TOKEN_LIFETIME_MS = 30 * DAY_MS;
@@ -68,24 +69,32 @@ export async function membershipsOf(
   return [...memberships.values()];
 }
 
+interface Holder extends Pick<Account, 'userId' | 'restaurantId'> {
+  /** Signed in by an admin's device link, which proves nothing about the person. */
+  pinned?: boolean;
+}
+
 export async function describeAccount(
   db: Db,
   config: Config,
-  { userId, restaurantId }: Pick<Account, 'userId' | 'restaurantId'>,
+  { userId, restaurantId, pinned }: Holder,
 ): Promise<Account> {
   const { email } = await db
     .selectFrom('users')
     .select('email')
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  const memberships = await membershipsOf(db, userId);
-  const roles =
-    memberships.find((membership) => membership.restaurantId === restaurantId)
-      ?.roles ?? [];
+  const isCurrent = (membership: Membership) =>
+    membership.restaurantId === restaurantId;
+  const memberships = (await membershipsOf(db, userId)).filter(
+    (membership) => !pinned || isCurrent(membership),
+  );
+  const roles = memberships.find(isCurrent)?.roles ?? [];
   const isOwner = config.OWNER_EMAILS?.some(
     (owner) => owner === '*' || owner === email,
   );
-  const canCreateRestaurant = isOwner ?? (await isUnclaimed(db, config));
+  const canCreateRestaurant =
+    !pinned && (isOwner ?? (await isUnclaimed(db, config)));
   return {
     userId,
     email,
@@ -97,6 +106,16 @@ export async function describeAccount(
   };
 }
 
+export async function signInAs(
+  tx: SharedTx,
+  config: Config,
+  holder: Holder,
+): Promise<SignedIn> {
+  const token = await issueToken(tx, holder, TOKEN_LIFETIME_MS);
+  return { token, ...(await describeAccount(tx.db, config, holder)) };
+}
+
+/** Signs a person in at their first restaurant. */
 export async function signIn(
   tx: SharedTx,
   config: Config,
@@ -105,7 +124,27 @@ export async function signIn(
   const home = (await membershipsOf(tx.db, userId)).find(
     (membership) => membership.accepted,
   );
-  const holder = { userId, restaurantId: home?.restaurantId ?? null };
-  const token = await issueToken(tx, holder, TOKEN_LIFETIME_MS);
-  return { token, ...(await describeAccount(tx.db, config, holder)) };
+  return signInAs(tx, config, {
+    userId,
+    restaurantId: home?.restaurantId ?? null,
+  });
+}
+
+export const isDueForRenewal = (
+  { expiresAt }: AccountCaller,
+  now: number,
+): boolean => expiresAt - now < TOKEN_LIFETIME_MS - DAY_MS;
+
+/** A token in use is kept alive, so that a kitchen's tablet is never signed out during service. */
+export async function renewToken(
+  tx: SharedTx,
+  { tokenId }: AccountCaller,
+): Promise<void> {
+  await tx.db
+    .updateTable('tokens')
+    .set({ expiresAt: tx.now + TOKEN_LIFETIME_MS })
+    .where('id', '=', tokenId)
+    .where('expiresAt', '>', tx.now)
+    .execute();
+  tx.emit({ kind: 'access', by: 'tokenId', id: tokenId });
 }

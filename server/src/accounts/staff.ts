@@ -1,10 +1,12 @@
-import type { Staff } from '@tableside/core/api';
+import { distinct, type PositionInput, type Staff } from '@tableside/core/api';
 import type { Role } from '@tableside/core/roles';
 import { newId, toFlag } from '../db/columns';
 import type { Scope } from '../db/owned';
 import type { Tx } from '../db/writer';
+import { conflict, notFound } from '../http/api-error';
 import { topicChanged } from '../live/announce';
 import { membershipsOf, userIdForEmail } from './accounts';
+import type { AccountCaller } from './callers';
 
 export async function listStaff({ db, restaurantId }: Scope): Promise<Staff[]> {
   const rows = await db
@@ -49,20 +51,113 @@ export async function grantRole(
   return id;
 }
 
-/** Someone who already works at another restaurant holds the role only once they accept it. */
+/** Someone who already works at another restaurant holds a role here only once they accept it. */
+async function joinsAtOnce(tx: Tx, userId: string): Promise<boolean> {
+  const workplaces = (await membershipsOf(tx.db, userId)).filter(
+    (membership) => membership.accepted,
+  );
+  return (
+    workplaces.length === 0 ||
+    workplaces.some((workplace) => workplace.restaurantId === tx.restaurantId)
+  );
+}
+
 export async function invite(
   tx: Tx,
   email: string,
   role: Role,
 ): Promise<Staff> {
-  const { restaurantId } = tx;
   const userId = await userIdForEmail(tx, email);
-  const workplaces = (await membershipsOf(tx.db, userId)).filter(
-    (membership) => membership.accepted,
-  );
-  const accepted =
-    workplaces.length === 0 ||
-    workplaces.some((workplace) => workplace.restaurantId === restaurantId);
+  const accepted = await joinsAtOnce(tx, userId);
   const id = await grantRole(tx, userId, role, accepted);
-  return { id, userId, restaurantId, email, role, active: true, accepted };
+  return {
+    id,
+    userId,
+    restaurantId: tx.restaurantId,
+    email,
+    role,
+    active: true,
+    accepted,
+  };
+}
+
+export async function rolesHeldBy(tx: Tx, userId: string): Promise<Staff[]> {
+  const held = (await listStaff(tx)).filter((staff) => staff.userId === userId);
+  if (held.length === 0) throw notFound('member of staff');
+  return held;
+}
+
+export async function setPosition(
+  tx: Tx,
+  userId: string,
+  { roles, active }: PositionInput,
+): Promise<void> {
+  const person = { userId, restaurantId: tx.restaurantId };
+  await rolesHeldBy(tx, userId);
+  const accepted = await joinsAtOnce(tx, userId);
+  for (const role of roles) await grantRole(tx, userId, role, accepted);
+  await tx.db
+    .deleteFrom('staff')
+    .where((eb) => eb.and(person))
+    .where('role', 'not in', distinct(roles))
+    .execute();
+  if (!active) {
+    await tx.db
+      .updateTable('staff')
+      .set({ active: 0 })
+      .where((eb) => eb.and(person))
+      .execute();
+    // Ended for good, so that bringing the person back does not revive a lost phone.
+    for (const table of ['tokens', 'device_links'] as const) {
+      await tx.db
+        .updateTable(table)
+        .set({ expiresAt: 0 })
+        .where((eb) => eb.and(person))
+        .execute();
+    }
+  }
+  if (
+    !(await listStaff(tx)).some(
+      (staff) => staff.role === 'admin' && staff.active && staff.accepted,
+    )
+  ) {
+    throw conflict(
+      'last_admin',
+      'A restaurant needs an admin. Make someone else an admin first.',
+    );
+  }
+}
+
+/** Makes the token act for the restaurant, which accepts its invitation if that is still open. */
+export async function switchTo(
+  tx: Tx,
+  { userId, tokenId }: AccountCaller,
+): Promise<void> {
+  const { restaurantId } = tx;
+  const held = await tx.db
+    .updateTable('staff')
+    .set({ accepted: 1 })
+    .where((eb) => eb.and({ userId, restaurantId, active: 1 }))
+    .returning('id')
+    .execute();
+  if (held.length === 0) throw notFound('restaurant');
+  await tx.db
+    .updateTable('tokens')
+    .set({ restaurantId })
+    .where('id', '=', tokenId)
+    .execute();
+  tx.emit({ kind: 'access', by: 'tokenId', id: tokenId });
+  topicChanged(tx, 'staff');
+}
+
+export async function declineInvitation(tx: Tx, userId: string): Promise<void> {
+  const declined = await tx.db
+    .deleteFrom('staff')
+    .where((eb) =>
+      eb.and({ userId, restaurantId: tx.restaurantId, accepted: 0 }),
+    )
+    .returning('id')
+    .execute();
+  if (declined.length === 0) throw notFound('invitation');
+  topicChanged(tx, 'staff');
 }

@@ -48,7 +48,12 @@ export async function sweepExpired({ db, now }: SharedTx): Promise<void> {
     .select('id')
     .where('expiresAt', '<=', now);
   await db.deleteFrom('answers').where('tokenId', 'in', expired).execute();
-  for (const table of ['tokens', 'sign_in_codes', 'attempts'] as const) {
+  for (const table of [
+    'tokens',
+    'sign_in_codes',
+    'device_links',
+    'attempts',
+  ] as const) {
     await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
   }
 }

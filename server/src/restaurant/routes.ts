@@ -4,6 +4,7 @@ import { forbidden } from '../http/api-error';
 import type { Routes } from '../http/router';
 import { menuChanged } from '../live/announce';
 import { createRestaurant, restaurantRow, toRestaurant } from './restaurants';
+import { changeSettings } from './settings';
 
 export const restaurantRoutes: Routes = (
   route,
@@ -26,6 +27,10 @@ export const restaurantRoutes: Routes = (
 
   route('GET /restaurant', async ({ caller: { restaurantId } }) =>
     toRestaurant(await restaurantRow({ db, restaurantId })),
+  );
+
+  route('PATCH /restaurant', ({ caller, body }) =>
+    write(caller.restaurantId, (tx) => changeSettings(tx, body)),
   );
 
   route('PUT /restaurant/ordering', ({ caller, body: { paused, message } }) =>

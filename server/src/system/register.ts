@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { sendsMail } from '../accounts/mail';
 import { createRouter } from '../http/router';
 import type { Services } from '../services';
 import { publicUrl } from './addresses';
@@ -42,7 +43,8 @@ export async function registerSystem(
 
   route('GET /server-info', async () => ({
     publicUrl: publicUrl(app, config),
-    sendsMail: config.SMTP_URL !== undefined,
+    publicUrlIsSet: config.PUBLIC_URL !== undefined,
+    sendsMail: await sendsMail(db, config),
     hasCardGateway: config.CARD_GATEWAY !== undefined,
     googleClientIds: {
       web: config.GOOGLE_WEB_CLIENT_ID,

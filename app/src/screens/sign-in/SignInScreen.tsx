@@ -1,5 +1,23 @@
-import { Page } from '../../components/Page';
+import { Button } from '../../components/Button';
+import { useAppNavigation } from '../../navigation/hooks';
+import { signIn } from '../../services/credentials';
+import { useServerInfo } from '../../services/reads';
+import { DemoRoles } from './DemoRoles';
+import { SignInBackdrop } from './SignInBackdrop';
+import { SignInForm } from './SignInForm';
 
 export function SignInScreen() {
-  return <Page title="Sign in" />;
+  const navigation = useAppNavigation();
+  const demo = useServerInfo().data?.demo;
+  return (
+    <SignInBackdrop title="Staff sign-in">
+      {demo && <DemoRoles tableCode={demo.tableCode} />}
+      <SignInForm onSignedIn={signIn} />
+      <Button
+        look="plain"
+        label="I’m a guest at a table"
+        onPress={() => navigation.navigate('Join')}
+      />
+    </SignInBackdrop>
+  );
 }

@@ -48,6 +48,8 @@ export const RestaurantInput = z.object({
   pricesIncludeTax: z.boolean().optional(),
 });
 
+export const SettingsInput = RestaurantInput.omit({ defaultLang: true });
+
 export const restaurantEndpoints = endpoints({
   'POST /restaurants': {
     summary: 'Create a restaurant; the token then acts for it',
@@ -59,6 +61,12 @@ export const restaurantEndpoints = endpoints({
   'GET /restaurant': {
     summary: "The caller's restaurant",
     allow: [...ROLES, 'guest', 'pastGuest'],
+    reply: Restaurant,
+  },
+  'PATCH /restaurant': {
+    summary: 'Change the settings. The currency locks at the first order',
+    allow: ['admin'],
+    body: SettingsInput.partial(),
     reply: Restaurant,
   },
   'PUT /restaurant/ordering': {

@@ -6,6 +6,8 @@ import { endpoints } from './endpoint';
 export const ServerInfo = z.object({
   /** The address for QR codes: `PUBLIC_URL`, or else this computer's on the network. */
   publicUrl: z.string().nullable(),
+  /** Whether that address is `PUBLIC_URL`. */
+  publicUrlIsSet: z.boolean(),
   sendsMail: z.boolean(),
   hasCardGateway: z.boolean(),
   googleClientIds: z

@@ -1,4 +1,5 @@
 import type { SchemaModule } from 'kysely';
+import type { Provider } from '@tableside/core/api';
 import type { Role } from '@tableside/core/roles';
 import { belongsTo, primary, required, type Flag } from '../columns';
 
@@ -45,7 +46,22 @@ export interface AttemptRow {
   expiresAt: number;
 }
 
+interface IdentityRow {
+  provider: Provider;
+  subject: string;
+  userId: string;
+}
+
+interface DeviceLinkRow {
+  hash: string;
+  userId: string;
+  restaurantId: string;
+  expiresAt: number;
+}
+
 export interface AccountTables {
+  identities: IdentityRow;
+  device_links: DeviceLinkRow;
   users: UserRow;
   staff: StaffRow;
   tokens: TokenRow;
@@ -133,6 +149,22 @@ export async function up(schema: SchemaModule): Promise<void> {
     .createTable('attempts')
     .addColumn('key', 'text', primary)
     .addColumn('count', 'integer', required)
+    .addColumn('expiresAt', 'bigint', required)
+    .execute();
+
+  await schema
+    .createTable('identities')
+    .addColumn('provider', 'text', required)
+    .addColumn('subject', 'text', required)
+    .addColumn('userId', 'text', belongsTo('users'))
+    .addPrimaryKeyConstraint('identities_key', ['provider', 'subject'])
+    .execute();
+
+  await schema
+    .createTable('device_links')
+    .addColumn('hash', 'text', primary)
+    .addColumn('userId', 'text', belongsTo('users'))
+    .addColumn('restaurantId', 'text', belongsTo('restaurants'))
     .addColumn('expiresAt', 'bigint', required)
     .execute();
 }

@@ -1,5 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { RestaurantInput } from '@tableside/core/api';
+import { widths } from '@tableside/design';
+import { getCalendars, getLocales } from 'expo-localization';
+import { FormProvider, useForm } from 'react-hook-form';
+import { Button } from '../../../components/Button';
+import { TextField } from '../../../components/form/fields';
+import { useSubmit } from '../../../components/form/use-submit';
+import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
+import { Text } from '../../../components/Text';
+import { useCreateRestaurant } from '../../../services/accounts';
+import { AccountMenu } from '../../sign-in/AccountMenu';
+import { RestaurantFields } from '../RestaurantFields';
 
 export function SetupScreen() {
-  return <Page title="Setup" />;
+  const [locale] = getLocales();
+  const create = useCreateRestaurant();
+  const form = useForm({
+    resolver: zodResolver(RestaurantInput),
+    defaultValues: {
+      name: '',
+      currency: locale.currencyCode ?? undefined,
+      defaultLang: locale.languageCode ?? 'en',
+      taxPct: 0,
+      pricesIncludeTax: false,
+      timeZone: getCalendars()[0].timeZone ?? '',
+    },
+  });
+  const { submit, busy, failure } = useSubmit(form, (body) =>
+    create.mutateAsync({ body }),
+  );
+
+  return (
+    <Page
+      title="Set up your restaurant"
+      maxWidth={widths.dialog}
+      actions={<AccountMenu />}
+    >
+      <Text variant="secondary">Next come your tables, then the menu.</Text>
+      <FormProvider {...form}>
+        <RestaurantFields />
+      </FormProvider>
+      <TextField
+        control={form.control}
+        name="defaultLang"
+        label="Default language"
+        hint="The language that you write the menu in, as a code: en, es, fr, ar, pt-BR."
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {!!failure && <Notice kind="error" title={failure} />}
+      <Button
+        size="large"
+        label="Create restaurant"
+        busy={busy}
+        onPress={submit}
+      />
+    </Page>
+  );
 }

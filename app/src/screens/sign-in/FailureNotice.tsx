@@ -1,0 +1,7 @@
+import { Notice } from '../../components/Notice';
+import { useErrorText } from '../../locales/error-text';
+
+export function FailureNotice({ error }: { error: unknown }) {
+  const errorText = useErrorText();
+  return error ? <Notice kind="error" title={errorText(error)} /> : null;
+}
