@@ -1,8 +1,6 @@
 import { order } from '../server/src/testing/restaurant';
+import { button } from './support/board';
 import { expect, expectAccessible, test } from './support/fixtures';
-
-const button = (scope, name) =>
-  scope.getByRole('button', { name, exact: true });
 
 async function soupOnLeeks(restaurant) {
   const leeks = await restaurant.owner.call('POST /stock-items', {

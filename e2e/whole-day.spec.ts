@@ -1,13 +1,11 @@
+import { button } from './support/board';
+import { openTab, sendButton } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 test.use({
   serverTime: '2027-01-15T08:00:00Z',
   restaurantSettings: { taxPct: 8.2, timeZone: 'Europe/Berlin' },
 });
-
-const button = (scope, name) =>
-  scope.getByRole('button', { name, exact: true });
-const tab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function press(page, ...names) {
   for (const name of names) await button(page, name).click();
@@ -25,12 +23,12 @@ async function save(page) {
 
 async function sendCart(page) {
   await page.getByRole('button', { name: /^View cart/ }).click();
-  await page.getByRole('button', { name: /^Send to kitchen/ }).click();
+  await sendButton(page).click();
   await expect(page.getByText(/is with the kitchen/).first()).toBeVisible();
 }
 
 async function requestBill(phone) {
-  await tab(phone, 'My table');
+  await openTab(phone, 'My table');
   await press(phone, 'Request bill');
   await press(phone.getByRole('dialog'), 'Request bill');
   await press(phone, 'View bill');
@@ -72,7 +70,7 @@ test('every role plays a whole day, and the dashboard agrees with sums worked ou
     await press(chef, ...lines.map((line) => `Start ${line}`));
     await server.passTime(minutes * 60_000);
     await press(chef, ...lines.map((line) => `Ready ${line}`));
-    await tab(waiter, 'Service');
+    await openTab(waiter, 'Service');
     await press(waiter, ...lines.map((line) => `Served ${line}`));
   }
 
@@ -153,14 +151,14 @@ test('every role plays a whole day, and the dashboard agrees with sums worked ou
 
   await test.step('dinner is ordered by the waiter, and paid by card on the phone', async () => {
     await server.setTime('2027-01-15T18:05:00Z');
-    await tab(waiter, 'Floor');
+    await openTab(waiter, 'Floor');
     await press(waiter, 'Order for Table 2', 'Add Soup');
     await sendCart(waiter);
     await waiter.goto('/app/service');
     await cookAndServe(20, '1 × Soup');
 
     const dinner = await guestPage(two);
-    await tab(dinner, 'My table');
+    await openTab(dinner, 'My table');
     await rate(dinner, 'Soup', 5);
     await requestBill(dinner);
     // 8.2% of 7.50 is 0.615, which rounds to 0.62.

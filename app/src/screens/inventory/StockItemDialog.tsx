@@ -35,7 +35,8 @@ export function StockItemDialog({ item, onClose }: Props) {
   async function save({ qty, ...details }: z.infer<typeof StockItemInput>) {
     if (!item) return add.mutateAsync({ body: { ...details, qty } });
     // An untouched quantity is no count, and must not undo what was served since.
-    const count = qty === item.qty ? {} : { qty, seenQty };
+    const untouched = qty === item.qty && seenQty === item.qty;
+    const count = untouched ? {} : { qty, seenQty };
     try {
       return await edit.mutateAsync({
         params: { id: item.id },

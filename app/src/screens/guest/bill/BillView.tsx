@@ -19,12 +19,12 @@ export function BillView({ bill, nameOf }: Props) {
   return (
     <>
       <Rows>
-        {lines.length === 0 && <Row title={t('table.empty')} />}
         {lines.map(({ id, label, detail, amount }) => (
           <Row key={id} title={label} detail={detail}>
             <Text style={styles.amount}>{amount}</Text>
           </Row>
         ))}
+        {lines.length === 0 && <Row title={t('table.empty')} />}
       </Rows>
       <View style={styles.summary}>
         {sums.map(({ id, label, amount }) => {
