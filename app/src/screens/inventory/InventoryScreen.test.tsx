@@ -1,6 +1,10 @@
 import { expect, test } from '@jest/globals';
 import type { StockItem } from '@tableside/core/api';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import { renderScreen } from '../../testing/render';
 import { InventoryScreen } from './InventoryScreen';
 
@@ -36,7 +40,7 @@ test('a count names the quantity that it started from', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Edit Beef' }));
   fireEvent.changeText(screen.getByLabelText('In stock'), '4,5');
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await waitFor(() => expect(screen.queryByLabelText('In stock')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByLabelText('In stock'));
   expect(request).toHaveBeenCalledWith('PATCH /stock-items/:id', {
     params: { id: 'Beef' },
     body: { name: 'Beef', unit: 'kg', reorderLevel: 2, qty: 4.5, seenQty: 5 },

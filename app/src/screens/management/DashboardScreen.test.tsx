@@ -1,6 +1,10 @@
 import { expect, test } from '@jest/globals';
 import type { Complaint, Dashboard } from '@tableside/core/api';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import { renderScreen } from '../../testing/render';
 import { DashboardScreen } from './DashboardScreen';
 
