@@ -66,9 +66,7 @@ test('a complaint is answered', async () => {
   );
   fireEvent.changeText(screen.getByLabelText('Your answer'), ' Sorry! ');
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await waitFor(() =>
-    expect(screen.queryByLabelText('Your answer')).toBeNull(),
-  );
+  await waitForElementToBeRemoved(() => screen.queryByLabelText('Your answer'));
   expect(request).toHaveBeenCalledWith('PATCH /complaints/:id', {
     params: { id: 'c1' },
     body: { answer: 'Sorry!', resolved: false },
