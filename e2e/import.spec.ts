@@ -81,7 +81,9 @@ test('on a phone, the admin marks unknown columns as sizes', async ({
   }
   await expectAccessible(page);
   await button(page, 'Dishes').click();
-  await expect(page.getByText('Size: Short · Long +€0.70')).toBeVisible();
+  await expect(page.getByTestId('imported-dish')).toContainText(
+    'SizeShort€3.20Long€3.90',
+  );
   await button(page, 'Import 1 dish').click();
   await expect(page.getByText('1 dish added')).toBeVisible();
   expect(await restaurant.owner.call('GET /dishes')).toMatchObject([

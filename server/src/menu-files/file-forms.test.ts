@@ -112,11 +112,11 @@ test('the admin can overrule the encoding', async () => {
 
 test('text that was damaged before it reached us is reported', async () => {
   const report = await previewOf(
-    '\ufeffname,price\nCrÃ¨me,5\n??? ??,6\nCaf\ufffd,7\nHungry???,8',
+    '\ufeffname,price\nCrÃ¨me,5\n??? ??,6\nCaf\ufffd,7\nÇáÞåæÉ,9\nHungry???,8',
   );
   expect(outline(report)).toEqual(['Other/Hungry??? 800']);
   expect(problemLines(report).match(/skipped: .*is unreadable/g)).toHaveLength(
-    3,
+    4,
   );
 });
 

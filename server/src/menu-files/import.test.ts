@@ -138,6 +138,17 @@ test('new prices for some sizes keep the choices’ ids and the other sizes’ p
   ]);
 });
 
+test('a hidden dish with sizes comes back with one switch', async () => {
+  const { owner } = await startRestaurant();
+  await sendFile(owner, 'name,small,large,available\nLatte,3,4,no');
+  expect(await owner.call('GET /dishes')).toMatchObject([
+    {
+      available: false,
+      optionGroups: [{ choices: [{ available: true }, { available: true }] }],
+    },
+  ]);
+});
+
 test('a row never takes over a dish that it only resembles', async () => {
   const { owner } = await startRestaurant();
   await sendFile(

@@ -78,6 +78,8 @@ export const ImportedDish = z.object({
   optionGroups: z.array(
     z.object({
       name: z.string(),
+      /** Exactly one is chosen, as of sizes. */
+      pickOne: z.boolean(),
       choices: z.array(
         z.object({ name: z.string(), priceDeltaMinor: z.number() }),
       ),

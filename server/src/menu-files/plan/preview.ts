@@ -70,8 +70,9 @@ export function previewer({ restaurant, categories, timeSlots }: StoredMenu) {
     available: dish.available,
     dietTags: dish.dietTags,
     allergens: dish.allergens,
-    optionGroups: dish.optionGroups.map(({ names, choices }) => ({
+    optionGroups: dish.optionGroups.map(({ names, min, max, choices }) => ({
       name: own(names),
+      pickOne: min === 1 && max === 1,
       choices: choices.map((choice) => ({
         name: own(choice.names),
         priceDeltaMinor: choice.priceDeltaMinor,

@@ -1,106 +1,14 @@
 import { distinct, type Restaurant } from '@tableside/core/api';
 import { plainAmount } from '@tableside/core/money';
 import type { Texts } from '@tableside/core/translation';
-import {
-  firstName,
-  nameKey,
-  type CategoryDraft,
-  type DishDraft,
-  type DishFacts,
-} from '../drafts';
-import { quoted, RowError, type Place, type Problems } from '../problems';
-import { readFacts } from './facts';
+import { nameKey, type DishDraft, type DishFacts } from '../drafts';
+import { quoted, type Problems } from '../problems';
+import { gather, oneLine, type Gathered } from './gather';
 import { sizeTitle } from './header';
 import type { Prices } from './prices';
 import type { Row } from './row';
-import { PLAIN_SIZE, readOffers, type Offer } from './row-prices';
+import { PLAIN_SIZE, type Offer } from './row-prices';
 import type { SectionRow } from './sections';
-
-interface Reading {
-  row: Row;
-  facts: DishFacts;
-  offers: Offer[];
-}
-
-/** The rows that make one dish: its variations, and any repeats. */
-interface Gathered {
-  category: CategoryDraft | undefined;
-  first: Row;
-  readings: Reading[];
-}
-
-const oneLine = (names: Texts): Texts =>
-  Object.fromEntries(
-    Object.entries(names).map(([lang, name]) => [
-      lang,
-      name.replace(/\s*\n\s*/g, ' '),
-    ]),
-  );
-
-function gather(
-  sections: SectionRow[],
-  prices: Prices,
-  problems: Problems,
-): Gathered[] {
-  const categories = new Map<string, CategoryDraft>();
-  const dishes = new Map<string, Gathered>();
-  let previous: Gathered | undefined;
-
-  function dishOf({ row, category: names }: SectionRow): Gathered {
-    if (!row.has('name')) {
-      const continues = row.has('handle')
-        ? nameKey(row.text('handle')) ===
-          nameKey(previous?.first.text('handle'))
-        : row.has('variation');
-      if (previous && continues) return previous;
-      previous = undefined;
-      throw new RowError('There is no dish name.');
-    }
-    if (/^(sub|grand )?total:?$/i.test(row.text('name') ?? ''))
-      throw new RowError('This is a sum, not a dish.');
-    const categoryKey = nameKey(firstName(names));
-    const category =
-      categories.get(categoryKey) ??
-      (categoryKey ? { place: row.place, names: {} } : undefined);
-    if (category)
-      categories.set(
-        categoryKey,
-        Object.assign(category, {
-          names: { ...oneLine(names), ...category.names },
-        }),
-      );
-    const key = `${categoryKey}\n${nameKey(row.text('name'))}`;
-    previous = dishes.get(key) ?? { category, first: row, readings: [] };
-    dishes.set(key, previous);
-    return previous;
-  }
-
-  for (const section of sections) {
-    const { row } = section;
-    if (
-      !row.has(
-        'name',
-        'price',
-        'priceCents',
-        'size',
-        'description',
-        'variation',
-      )
-    )
-      continue;
-    problems.attempt(row.place, row.text('name') ?? '', () => {
-      const dish = dishOf(section);
-      row.assertReadable();
-      dish.first.assertReadable();
-      dish.readings.push({
-        row,
-        offers: readOffers(section, prices),
-        facts: readFacts(row, problems),
-      });
-    });
-  }
-  return [...dishes.values()].filter(({ readings }) => readings.length > 0);
-}
 
 /** One variation's allergens say nothing of another's, so a dish declares them only if every row does. */
 function pooled(
@@ -127,47 +35,67 @@ function mergeFacts(all: DishFacts[]): DishFacts {
   });
 }
 
-function toDraft(
-  { category, first, readings }: Gathered,
-  restaurant: Restaurant,
+interface KeptOffer extends Partial<Offer> {
+  row: number;
+  available: boolean | undefined;
+}
+
+/** Each size or variation once, with its repeats reported. A row with no price counts as one. */
+function keptOffers(
+  { first, readings }: Gathered,
+  digits: number,
   problems: Problems,
-): DishDraft {
-  const { defaultLang, currencyDigits } = restaurant;
-  const kept = new Map<
-    string,
-    { place: Place; offer?: Offer; available?: boolean }
-  >();
+): KeptOffer[] {
+  const kept = new Map<string, KeptOffer>();
   for (const { row, offers, facts } of readings) {
     const notes = new Set<string>();
     for (const offer of offers.length > 0 ? offers : [undefined]) {
       const key = nameKey(offer?.label || PLAIN_SIZE);
       const earlier = kept.get(key);
-      if (!earlier)
-        kept.set(key, { place: row.place, offer, available: facts.available });
-      if (!earlier) continue;
-      const price =
-        earlier.offer && earlier.offer.priceMinor !== offer?.priceMinor
-          ? ` Their prices differ: ${plainAmount(earlier.offer.priceMinor, currencyDigits)} is kept.`
-          : '';
+      if (!earlier) {
+        kept.set(key, {
+          ...offer,
+          row: row.place.row,
+          available: facts.available,
+        });
+        continue;
+      }
+      const { priceMinor } = earlier;
+      const prices =
+        priceMinor === undefined || priceMinor === offer?.priceMinor
+          ? ''
+          : ` Their prices differ: ${plainAmount(priceMinor, digits)} is kept.`;
       notes.add(
-        `${quoted(first.text('name') ?? '')} repeats row ${earlier.place.row} and is merged with it.${price}`,
+        `${quoted(first.text('name') ?? '')} repeats row ${earlier.row} and is merged with it.${prices}`,
       );
     }
     for (const note of notes) problems.note(row.place, note);
   }
+  return [...kept.values()];
+}
 
-  const lang = first.columns('name')[0]?.lang ?? defaultLang;
-  const choices = [...kept.values()].flatMap(({ offer, available }) =>
-    offer
-      ? [
-          {
-            names: { [lang]: offer.label || PLAIN_SIZE },
-            priceMinor: offer.priceMinor,
-            available,
-          },
-        ]
-      : [],
+/** The file's own title for a dish's variations, or "Size" in each of its languages. */
+function variationsTitle(row: Row, lang: string, defaultLang: string): Texts {
+  const titles = distinct(
+    row.columns('variationGroup').map((column) => row.textAt(column)),
+  ).filter(Boolean);
+  if (titles.length > 0) return { [lang]: titles.join(' / ') };
+  const translations = Object.keys(row.texts('name')).map(
+    (code) => [code, sizeTitle(code) ?? ''] as const,
   );
+  return {
+    ...Object.fromEntries(translations),
+    [defaultLang]: sizeTitle(defaultLang) ?? 'Size',
+  };
+}
+
+function toDraft(
+  dish: Gathered,
+  { defaultLang, currencyDigits }: Restaurant,
+  problems: Problems,
+): DishDraft {
+  const { category, first, readings } = dish;
+  const offers = keptOffers(dish, currencyDigits, problems);
   const facts = mergeFacts(readings.map((reading) => reading.facts));
   if (
     facts.allergens === null &&
@@ -177,12 +105,21 @@ function toDraft(
       first.place,
       'Only some of this dish’s rows list allergens, so they are “not declared”.',
     );
-  const title = distinct(
-    first.columns('variationGroup').map((column) => first.textAt(column)),
-  )
-    .filter(Boolean)
-    .join(' / ');
-  const isPlain = [...kept.values()].every(({ offer }) => !offer?.label);
+
+  // A dish hidden whole keeps its choices on sale, so that one switch brings it back.
+  const isHidden = offers.every(({ available }) => available === false);
+  const lang = first.columns('name')[0]?.lang ?? defaultLang;
+  const choices = offers.flatMap(({ label, priceMinor, available }) =>
+    priceMinor === undefined
+      ? []
+      : [
+          {
+            names: { [lang]: label || PLAIN_SIZE },
+            priceMinor,
+            available: isHidden ? undefined : available,
+          },
+        ],
+  );
   return {
     place: first.place,
     category,
@@ -194,21 +131,13 @@ function toDraft(
     ),
     facts: {
       ...facts,
-      priceMinor: choices[0]?.priceMinor,
-      available:
-        choices.length > 1 && facts.available === false
-          ? choices.some(({ available }) => available !== false)
-          : facts.available,
+      priceMinor: offers[0]?.priceMinor,
+      available: facts.available === undefined ? undefined : !isHidden,
     },
     groups: [],
-    variations: isPlain
-      ? undefined
-      : {
-          names: title
-            ? { [lang]: title }
-            : { [defaultLang]: sizeTitle(defaultLang) ?? 'Size' },
-          choices,
-        },
+    variations: offers.some(({ label }) => label)
+      ? { names: variationsTitle(first, lang, defaultLang), choices }
+      : undefined,
   };
 }
 

@@ -4,6 +4,7 @@ import { plainAmount } from '@tableside/core/money';
 import {
   decimalMarkIn,
   parseAmount,
+  type AmountProblem,
   type DecimalMark,
 } from '@tableside/core/typed-amount';
 import { quoted, RowError, type Problems } from '../problems';
@@ -22,6 +23,13 @@ const CURRENCY_WORDS = new Set(
     'kč, zł, kr, ft, lei, лв, руб, р, грн, tl, rs, rp, rm, r, fr, s, q, bs, dh, le, us, ksh, euro, euros, dollars, pesos, đ, ج م, جنيه, ر س, ريال, د إ, درهم, 円, 元, 원, บาท',
   ),
 );
+
+const ADVICE: Partial<Record<AmountProblem, string>> = {
+  severalNumbers:
+    'It is ambiguous: give each size a row or a column of its own.',
+  ambiguousSeparator:
+    'It is ambiguous: the separator could mark thousands or decimals. Choose the file’s decimal mark.',
+};
 
 const opposite = (mark: string): DecimalMark => (mark === ',' ? '.' : ',');
 
@@ -85,7 +93,7 @@ export class Prices {
     );
     if (!amount.ok)
       throw new RowError(
-        `The price ${quoted(text)} cannot be used. ${amount.message}`,
+        `The price ${quoted(text)} cannot be used. ${ADVICE[amount.problem] ?? amount.message}`,
       );
     this.checkWords(row, text, amount.minor);
     return amount.minor;

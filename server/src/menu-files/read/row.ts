@@ -4,9 +4,9 @@ import { quoted, RowError, type Place } from '../problems';
 import { isFilled, type Cell } from './cell';
 import type { Column } from './columns';
 
-/** Replacement marks, control codes, UTF-8 read as Latin-1, and the "???" that saving in a narrow encoding leaves. */
+/** Replacement marks, control codes, UTF-8 or another script read as Latin-1, and the "???" that saving in a narrow encoding leaves. */
 const GARBLED =
-  /[\ufffd\u0080-\u009f]|[ÂÃ][\u00a1-\u00bf]|â€|(?:[ÐÑØÙ][\u00a1-\u00bf]){2}|(?:^|\s)\?{2,}/;
+  /[\ufffd\u0080-\u009f]|[ÂÃ][\u00a1-\u00bf]|â€|[À-ÿ]{5}|(?:[ÐÑØÙ][\u00a1-\u00bf]){2}|(?:^|\s)\?{2,}/;
 
 export type ColumnsByField = (field: ColumnField) => Column[];
 

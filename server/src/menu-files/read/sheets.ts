@@ -9,7 +9,15 @@ import { isWorkbook, readWorkbook } from './workbook';
 
 const MOST_ROWS = 60_000;
 const MOST_COLUMNS = 300;
+const LINE_FEED = 0x0a;
 const SEPARATORS = [',', ';', '\t', '|'];
+
+function assertFewRows(count: number): void {
+  if (count > MOST_ROWS)
+    throw tooLarge(
+      `The file has more than ${MOST_ROWS.toLocaleString('en')} rows.`,
+    );
+}
 
 /** The separator that brings out a menu's header. Counting separators is misled by titles and by "7,50". */
 function separatorOf(text: string): string | undefined {
@@ -56,17 +64,18 @@ export async function readSheets(
   bytes: Buffer,
   chosenEncoding?: string,
 ): Promise<{ sheets: Sheet[]; encoding: string | null }> {
-  const encoding = isWorkbook(bytes)
-    ? null
-    : chosenEncoding || (detect(bytes) ?? 'UTF-8');
+  const isText = !isWorkbook(bytes);
+  // Counted first, since working out the encoding of a long file takes seconds.
+  if (isText)
+    assertFewRows(
+      bytes.reduce((lines, byte) => lines + Number(byte === LINE_FEED), 0),
+    );
+  const encoding = isText ? chosenEncoding || (detect(bytes) ?? 'UTF-8') : null;
   const all = encoding
     ? [{ name: '', rows: readText(bytes, encoding) }]
     : await readWorkbook(bytes);
   const rows = all.flatMap((sheet) => sheet.rows);
-  if (rows.length > MOST_ROWS)
-    throw tooLarge(
-      `The file has more than ${MOST_ROWS.toLocaleString('en')} rows.`,
-    );
+  assertFewRows(rows.length);
   if (rows.some((row) => row.findLastIndex(isFilled) >= MOST_COLUMNS))
     throw tooLarge(`The file has more than ${MOST_COLUMNS} columns.`);
   const sheets = all.filter((sheet) =>

@@ -85,6 +85,7 @@ const allergensCalled = lookupIn<Allergen[]>([
 
 /** Traces count as the allergen itself. */
 export const readAllergen = (text: string): Allergen[] | undefined =>
+  allergensCalled(text) ??
   allergensCalled(
     phraseOf(text).replace(/^(contains|may contain)? ?(traces of)? ?/, ''),
   );

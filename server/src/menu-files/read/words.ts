@@ -19,5 +19,6 @@ export function lookupIn<Meaning>(
       phrases(list).map((phrase) => [phrase, meaning] as const),
     ),
   );
-  return (text) => meanings.get(phraseOf(text));
+  // Most cells are already in that form, and folding is slow.
+  return (text) => meanings.get(text) ?? meanings.get(phraseOf(text));
 }

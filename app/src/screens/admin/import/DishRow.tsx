@@ -21,14 +21,7 @@ export function DishRow({ dish, showStatus }: Props) {
   const allergens = dish.allergens
     ?.map((allergen) => t(`allergen.${allergen}`))
     .join(', ');
-  const options = dish.optionGroups.map(({ name, choices }) => {
-    const priced = choices.map(({ name: choice, priceDeltaMinor: delta }) =>
-      delta === 0 ? choice : `${choice} ${delta > 0 ? '+' : ''}${money(delta)}`,
-    );
-    return `${name}: ${priced.join(' · ')}`;
-  });
   const facts = [
-    ...options,
     allergens === undefined ? '' : `Allergens: ${allergens || 'none'}`,
     dish.dietTags.map((tag) => t(`diet.${tag}`)).join(' · '),
   ].filter(Boolean);
@@ -61,6 +54,17 @@ export function DishRow({ dish, showStatus }: Props) {
           {fact}
         </Text>
       ))}
+      {dish.optionGroups.map((group, index) => (
+        <Choices
+          key={index}
+          group={group}
+          baseMinor={
+            group.pickOne && dish.optionGroups.length === 1
+              ? dish.priceMinor
+              : undefined
+          }
+        />
+      ))}
       {dish.changes.map((change) => (
         <Text
           key={change}
@@ -75,7 +79,44 @@ export function DishRow({ dish, showStatus }: Props) {
   );
 }
 
+interface ChoicesProps {
+  group: ImportedDish['optionGroups'][number];
+  /** Given for sizes, which show their whole price as the file does. */
+  baseMinor: number | undefined;
+}
+
+function Choices({ group, baseMinor }: ChoicesProps) {
+  const money = useMoney();
+  const priceOf = (delta: number) =>
+    baseMinor === undefined
+      ? `${delta < 0 ? '' : '+'}${money(delta)}`
+      : money(baseMinor + delta);
+  return (
+    <View style={styles.choices}>
+      <Text variant="caption" weight="semibold">
+        {group.name}
+      </Text>
+      {group.choices.map(({ name, priceDeltaMinor }, index) => (
+        <View key={index} style={layout.spread}>
+          <Text variant="secondary" color={colors.ink} style={layout.shrink}>
+            {name}
+          </Text>
+          <Text variant="secondary" color={colors.ink}>
+            {priceOf(priceDeltaMinor)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  choices: {
+    marginTop: space.xs,
+    paddingStart: space.md,
+    borderStartWidth: 2,
+    borderStartColor: colors.panel,
+  },
   top: { ...layout.spread, alignItems: 'flex-start' },
 });

@@ -75,8 +75,8 @@ function Details({ flow, upload, report }: Props & { report: ImportReport }) {
   const dishes = <DishList dishes={report.dishes} />;
   const columns = (
     <>
-      <ColumnList {...settings} />
       <ReadingSettings {...settings} />
+      <ColumnList {...settings} />
     </>
   );
 

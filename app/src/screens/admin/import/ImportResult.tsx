@@ -19,7 +19,7 @@ export function ImportResult({
   const leftOut = problems.filter(({ skipped }) => skipped);
   const advice =
     leftOut.length > 0
-      ? ' Mend the rows below in your file and import it again, or add them by hand.'
+      ? ' Fix the rows below in your file and import it again, or add them by hand.'
       : '';
   return (
     <>

@@ -8,7 +8,6 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { layout } from '../../../components/layout';
 import { Text } from '../../../components/Text';
-import { countOf } from './wording';
 
 const SHOWN_AT_FIRST = 3;
 const SHOWN_PER_STEP = 100;
@@ -18,13 +17,13 @@ const KINDS = [
     skipped: true,
     tone: tones.cancelled,
     Icon: CircleX,
-    title: (count: number) => `Left out: ${countOf(count, 'problem')}`,
+    title: 'Left out',
   },
   {
     skipped: false,
     tone: tones.warning,
     Icon: TriangleAlert,
-    title: (count: number) => `To check: ${countOf(count, 'note')}`,
+    title: 'To check',
   },
 ];
 
@@ -52,7 +51,7 @@ function Group({ kind: { tone, Icon, title }, problems }: GroupProps) {
       <View style={layout.row}>
         <Icon size={sizes.smallIcon} color={tone.text} />
         <Text weight="semibold" heading={2} color={tone.text}>
-          {title(problems.length)}
+          {`${title} · ${problems.length}`}
         </Text>
       </View>
       {problems.slice(0, shown).map(({ row, sheet, message }, index) => (

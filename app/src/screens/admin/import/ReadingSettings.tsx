@@ -30,7 +30,10 @@ const DECIMAL_MARKS = [
 
 /** The settings that this file gives a reason for. */
 export function ReadingSettings({ report, choices, onChoose }: ChoosingProps) {
-  const { sheets, encoding, decimalMarkMatters } = report;
+  const { sheets, decimalMarkMatters } = report;
+  const isSure =
+    !choices.encoding && /^(UTF|ASCII)/.test(report.encoding ?? '');
+  const encoding = isSure ? null : report.encoding;
   if (sheets.length < 2 && !encoding && !decimalMarkMatters) return null;
   return (
     <Card>
