@@ -26,6 +26,7 @@ import { TableScreen } from '../screens/guest/table/TableScreen';
 import { VisitEnded } from '../screens/guest/table/VisitEnded';
 import { ConnectionProvider } from '../services/ConnectionProvider';
 import { useVisit, type Visit } from '../services/credentials';
+import { useGuestAccount } from '../services/guest-account';
 import { useCurrentSession } from '../services/reads';
 import { seedVisit } from '../services/visit';
 import { carts } from '../store/carts';
@@ -67,6 +68,7 @@ function GuestOrdering({ visit }: { visit: Visit }) {
   const status = expired ? 'closed' : (session?.status ?? 'open');
 
   useStayLive(!expired);
+  useGuestAccount();
   useEffect(
     () =>
       void dispatch(carts.actions.pruned({ prefix: 'guest:', keep: [cartId] })),
