@@ -5,7 +5,9 @@ import { useRead } from './api-hooks';
 import { keys } from './query-keys';
 
 export const useServerInfo = () => useRead(keys.serverInfo, 'GET /server-info');
-export const useAccount = () => useRead(keys.account, 'GET /auth/me');
+/** Never trusted from the cache alone: with no role there is no socket to say that it has changed. */
+export const useAccount = () =>
+  useRead(keys.account, 'GET /auth/me', undefined, { staleTime: 0 });
 export const useRestaurant = () => useRead(keys.restaurant, 'GET /restaurant');
 export const useDishes = () => useRead(keys.dishes, 'GET /dishes');
 export const useCategories = () => useRead(keys.categories, 'GET /categories');

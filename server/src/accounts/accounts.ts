@@ -54,6 +54,7 @@ export async function membershipsOf(
       'accepted',
     ])
     .where((eb) => eb.and({ userId, active: 1 }))
+    .orderBy('joinedAt')
     .orderBy('staff.id')
     .execute();
   const memberships = new Map<string, Membership>();

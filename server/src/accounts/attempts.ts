@@ -6,6 +6,8 @@ export interface AttemptLimit {
   key: string;
   most: number;
   windowMs: number;
+  /** Each attempt starts the window again. */
+  slides?: true;
   message: string;
 }
 
@@ -29,12 +31,12 @@ export async function assertAttemptsLeft(
 
 export async function countAttempt(
   tx: SharedTx,
-  { key, windowMs }: AttemptLimit,
+  { key, windowMs, slides }: AttemptLimit,
 ): Promise<void> {
   const used = await current(tx, key);
   const next = {
     count: (used?.count ?? 0) + 1,
-    expiresAt: used?.expiresAt ?? tx.now + windowMs,
+    expiresAt: used && !slides ? used.expiresAt : tx.now + windowMs,
   };
   await tx.db
     .insertInto('attempts')

@@ -21,6 +21,8 @@ const failureLimit = (email: string): AttemptLimit => ({
   key: `wrong-code:${email}`,
   most: 5,
   windowMs: 15 * MINUTE_MS,
+  // So that the count cannot lapse during a code's life and give it more tries.
+  slides: true,
   message: 'Too many wrong codes. Try again in 15 minutes.',
 });
 

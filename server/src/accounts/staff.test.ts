@@ -85,9 +85,10 @@ test('an invitation from a second restaurant waits to be accepted, and never bec
     ).roles,
   ).toEqual(['admin']);
   expect((await sam.call('GET /restaurant')).id).toBe(second.restaurant.id);
+  await setPosition(owner, await sam.call('GET /auth/me'), ['waiter']);
   expect(
     await (await signIn(server, email)).call('GET /auth/me'),
-  ).toMatchObject({ restaurantId: restaurant.id, role: 'chef' });
+  ).toMatchObject({ restaurantId: restaurant.id, role: 'waiter' });
 });
 
 test('a guest’s sign-in is recorded on the Session, and hidden from the table', async () => {

@@ -30,17 +30,20 @@ export async function grantRole(
   role: Role,
   accepted: boolean,
 ): Promise<string> {
-  const state = { active: toFlag(true), accepted: toFlag(accepted) };
+  const membership = { userId, restaurantId: tx.restaurantId };
+  const earlier = await tx.db
+    .selectFrom('staff')
+    .select('joinedAt')
+    .where((eb) => eb.and({ ...membership, active: 1 }))
+    .executeTakeFirst();
+  const state = {
+    active: toFlag(true),
+    accepted: toFlag(accepted),
+    joinedAt: earlier?.joinedAt ?? tx.now,
+  };
   const { id } = await tx.db
     .insertInto('staff')
-    .values({
-      id: newId(),
-      userId,
-      restaurantId: tx.restaurantId,
-      role,
-      ...state,
-      createdAt: tx.now,
-    })
+    .values({ id: newId(), ...membership, role, ...state })
     .onConflict((on) =>
       on.columns(['userId', 'restaurantId', 'role']).doUpdateSet(state),
     )
@@ -134,13 +137,16 @@ export async function switchTo(
   { userId, tokenId }: AccountCaller,
 ): Promise<void> {
   const { restaurantId } = tx;
-  const held = await tx.db
+  const memberships = await membershipsOf(tx.db, userId);
+  if (
+    !memberships.some((membership) => membership.restaurantId === restaurantId)
+  )
+    throw notFound('restaurant');
+  await tx.db
     .updateTable('staff')
-    .set({ accepted: 1 })
-    .where((eb) => eb.and({ userId, restaurantId, active: 1 }))
-    .returning('id')
+    .set({ accepted: 1, joinedAt: tx.now })
+    .where((eb) => eb.and({ userId, restaurantId, accepted: 0 }))
     .execute();
-  if (held.length === 0) throw notFound('restaurant');
   await tx.db
     .updateTable('tokens')
     .set({ restaurantId })

@@ -17,7 +17,8 @@ export interface StaffRow {
   role: Role;
   active: Flag;
   accepted: Flag;
-  createdAt: number;
+  /** When the person began at this restaurant, in any role. */
+  joinedAt: number;
 }
 
 export interface TokenRow {
@@ -91,7 +92,7 @@ export async function up(schema: SchemaModule): Promise<void> {
     .addColumn('role', 'text', required)
     .addColumn('active', 'integer', required)
     .addColumn('accepted', 'integer', required)
-    .addColumn('createdAt', 'bigint', required)
+    .addColumn('joinedAt', 'bigint', required)
     .execute();
   await schema
     .createIndex('staff_by_user')
