@@ -1,5 +1,9 @@
 import type { AppText, TranslationEdit } from '@tableside/core/api';
 import { SHIPPED_TEXTS } from '@tableside/core/guest-texts/shipped';
+import {
+  ingredientsText,
+  parseIngredients,
+} from '@tableside/core/ingredient-list';
 import { withText, type Rewrite } from '@tableside/core/menu-texts';
 import type { Texts } from '@tableside/core/translation';
 import { translationProblem } from '@tableside/core/translation-rules';
@@ -61,8 +65,10 @@ export async function saveTranslations(
     const edit = pending.get(`${kind} ${id}`);
     if (!edit) return texts;
     pending.delete(`${kind} ${id}`);
-    // A line end tells a list by lines from one by commas.
-    const text = kind === 'ingredients' ? edit.text : edit.text.trim();
+    const text =
+      kind === 'ingredients'
+        ? ingredientsText(parseIngredients(edit.text))
+        : edit.text.trim();
     const current = texts[code] ?? '';
     if (edit.was !== undefined && current !== edit.was && current !== text)
       throw conflict(

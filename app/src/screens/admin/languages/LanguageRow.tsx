@@ -1,7 +1,5 @@
 import type { Language } from '@tableside/core/api';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Star from 'lucide-react-native/icons/star';
-import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
@@ -43,11 +41,15 @@ export function LanguageRow({
     <Row
       testID="language-row"
       title={name}
-      detail={[code, progress, !enabled && 'Hidden from guests']
+      detail={[
+        code,
+        isDefault && 'Default',
+        progress,
+        !enabled && 'Hidden from guests',
+      ]
         .filter(Boolean)
         .join(' · ')}
     >
-      {isDefault && <Badge tone="new" icon={Star} label="Default" />}
       <Button
         look="plain"
         label="Translate"

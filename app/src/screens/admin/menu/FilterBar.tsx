@@ -10,11 +10,19 @@ interface Props {
   label: string;
   search: string;
   onSearch: (text: string) => void;
+  /** A button that shares the search's line. */
+  beside?: ReactNode;
   /** Chips. */
   children: ReactNode;
 }
 
-export function FilterBar({ label, search, onSearch, children }: Props) {
+export function FilterBar({
+  label,
+  search,
+  onSearch,
+  beside,
+  children,
+}: Props) {
   return (
     <View style={layout.wrap}>
       <SearchField
@@ -23,6 +31,7 @@ export function FilterBar({ label, search, onSearch, children }: Props) {
         onChange={onSearch}
         style={styles.search}
       />
+      {beside}
       <View style={styles.chips}>{children}</View>
     </View>
   );
@@ -43,6 +52,6 @@ export function NothingMatches({
 }
 
 const styles = StyleSheet.create({
-  search: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+  search: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   chips: { ...layout.wrap, maxWidth: '100%' },
 });

@@ -5,7 +5,6 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import { useIsWide } from '../../../components/layout';
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/States';
 import type { StaffTabParams } from '../../../navigation/routes';
@@ -14,13 +13,12 @@ import {
   useEditableMenu,
   type EditableMenu,
 } from '../../../services/menu-editor';
-import { ExportButton } from '../import/ExportButton';
-import { ImportButton } from '../import/ImportButton';
 import { AddDishButton } from './AddDishButton';
 import { CategoriesTab } from './categories/CategoriesTab';
 import { DishesTab } from './dishes/DishesTab';
 import { EditorTabs, tabNamed } from './EditorTabs';
 import { TimeSlotsTab } from './slots/TimeSlotsTab';
+import { SpreadsheetButtons } from './SpreadsheetButtons';
 import { TranslationsFooter } from './translations/TranslationsFooter';
 import { TranslationsTab } from './translations/TranslationsTab';
 import { useTranslationDrafts } from './translations/use-translation-drafts';
@@ -31,7 +29,6 @@ export function MenuEditorScreen() {
   const { params } = useRoute<RouteProp<StaffTabParams, 'MenuEditor'>>();
   const navigation =
     useNavigation<NavigationProp<StaffTabParams, 'MenuEditor'>>();
-  const wide = useIsWide();
   const query = useEditableMenu();
   const editing = useTranslationDrafts();
   const tab = tabNamed(params?.tab);
@@ -57,8 +54,7 @@ export function MenuEditorScreen() {
       maxWidth={WIDEST}
       actions={
         <>
-          {wide && <ImportButton />}
-          {wide && <ExportButton />}
+          <SpreadsheetButtons />
           <AddDishButton />
         </>
       }

@@ -56,7 +56,8 @@ export function mergeEdits<T>(
       idsOf(mine).filter((id) => find(base, id)),
       idsOf(base).filter((id) => find(mine, id)),
     );
-    const order = iReordered
+    const myOrder = iReordered || same(idsOf(theirs), idsOf(base));
+    const order = myOrder
       ? [...stillMine, ...theirs]
       : [...theirs, ...stillMine];
     return [...new Set(idsOf(order))]

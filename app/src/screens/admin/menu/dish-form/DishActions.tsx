@@ -1,9 +1,10 @@
 import type { Dish } from '@tableside/core/api';
+import { colors } from '@tableside/design';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { Button } from '../../../../components/Button';
 import { ConfirmDialog } from '../../../../components/ConfirmDialog';
+import { IconButton } from '../../../../components/IconButton';
 import { useAppNavigation } from '../../../../navigation/hooks';
 import { useNameIn } from '../../../../services/formats';
 import { useDeleteDish } from '../../../../services/menu-editor';
@@ -21,16 +22,17 @@ export function DishActions({
   const [deleting, setDeleting] = useState(false);
   return (
     <>
-      <Button
-        look="outlined"
+      <IconButton
         icon={Copy}
         label="Duplicate"
+        fill={colors.card}
         onPress={() => navigation.replace('DishEditor', { copyOf: dish.id })}
       />
-      <Button
-        look="danger"
+      <IconButton
         icon={Trash}
         label="Delete"
+        fill={colors.card}
+        color={colors.error}
         onPress={() => setDeleting(true)}
       />
       {deleting && (

@@ -1,3 +1,4 @@
+import { space } from '@tableside/design';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -33,7 +34,7 @@ export function ServingSection() {
             : 'With none ticked, it is served all day.'
         }
       >
-        <View role="group" aria-label="Time slots">
+        <View role="group" aria-label="Time slots" style={{ gap: space.xs }}>
           {menu.timeSlots.map((slot) => (
             <ChoiceRow
               key={slot.id}

@@ -54,7 +54,7 @@ export const DishRow = memo(function DishRow(props: Props) {
   );
 
   return (
-    <View testID="dish-row" style={columns.row}>
+    <View testID="editor-dish" style={columns.row}>
       <View style={columns.dish}>
         <Touchable onPress={() => props.onOpen(dish.id)} style={styles.opener}>
           <DishPhoto dish={dish} style={styles.photo} />

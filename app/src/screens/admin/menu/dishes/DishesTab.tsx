@@ -3,8 +3,8 @@ import { space } from '@tableside/design';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Chips } from '../../../../components/Chip';
-import { layout, useIsWide } from '../../../../components/layout';
+import { Chip } from '../../../../components/Chip';
+import { layout } from '../../../../components/layout';
 import { Notice } from '../../../../components/Notice';
 import { Empty } from '../../../../components/States';
 import { useErrorText } from '../../../../locales/error-text';
@@ -12,7 +12,6 @@ import {
   useVisibility,
   type EditableMenu,
 } from '../../../../services/menu-editor';
-import { ExportButton } from '../../import/ExportButton';
 import { ImportButton } from '../../import/ImportButton';
 import { AddDishButton } from '../AddDishButton';
 import { FilterBar, NothingMatches } from '../FilterBar';
@@ -43,7 +42,6 @@ export function DishesTab({ menu }: { menu: EditableMenu }) {
 }
 
 function Dishes({ menu }: { menu: EditableMenu }) {
-  const wide = useIsWide();
   const beside = useWindowDimensions().width >= PREVIEW_BESIDE;
   const errorText = useErrorText();
   const [search, setSearch] = useState('');
@@ -59,34 +57,31 @@ function Dishes({ menu }: { menu: EditableMenu }) {
     untranslated: ({ translated, languages }) => translated < languages,
   };
   const all = sections.flatMap(({ dishes }) => dishes);
-  const chip = (value: Filter, label: string) => ({
-    value,
-    label: `${label} · ${all.filter(tests[value]).length}`,
-  });
+  const count = (value: Filter) => all.filter(tests[value]).length;
+  const chip = (value: Filter, label: string) => (
+    <Chip
+      label={label}
+      selected={filter === value}
+      onPress={() => setFilter(value)}
+    />
+  );
   const preview = { menu, visibility, local, onLocalChange: setLocal };
 
   const header = (
     <View style={layout.stack}>
-      {!beside && (
-        <View style={layout.wrap}>
-          <PreviewButton {...preview} />
-          {!wide && <ImportButton />}
-          {!wide && <ExportButton />}
-        </View>
-      )}
-      <FilterBar label="Search dishes" search={search} onSearch={setSearch}>
-        <Chips
-          label="Show"
-          options={[
-            { value: 'all', label: 'All' },
-            chip('hidden', local ? 'Hidden then' : 'Hidden now'),
-            ...(menu.languages.length > 1
-              ? [chip('untranslated', 'Untranslated')]
-              : []),
-          ]}
-          selected={filter}
-          onPress={setFilter}
-        />
+      <FilterBar
+        label="Search dishes"
+        search={search}
+        onSearch={setSearch}
+        beside={!beside && <PreviewButton {...preview} />}
+      >
+        {chip('all', 'All')}
+        {chip(
+          'hidden',
+          `Hidden ${local ? 'then' : 'now'} · ${count('hidden')}`,
+        )}
+        {menu.languages.length > 1 &&
+          chip('untranslated', `Untranslated · ${count('untranslated')}`)}
       </FilterBar>
       {error && (
         <Notice

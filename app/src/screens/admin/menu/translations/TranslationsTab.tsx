@@ -11,6 +11,7 @@ import { Text } from '../../../../components/Text';
 import { useAppNavigation } from '../../../../navigation/hooks';
 import type { EditableMenu } from '../../../../services/menu-editor';
 import { FilterBar, NothingMatches } from '../FilterBar';
+import { formLayout } from '../form-layout';
 import { LongList } from '../LongList';
 import { PickerPill } from '../PickerPill';
 import { TranslationField } from './TranslationField';
@@ -93,19 +94,21 @@ export function TranslationsTab({
           value={language?.name ?? lang}
           onPress={() => setPicking(true)}
         />
-        <Text variant="secondary" style={[layout.shrink, { flexGrow: 1 }]}>
+        <Text variant="secondary" style={formLayout.wideField}>
           {lang === restaurant.defaultLang
             ? 'The default language: reword the guest app’s buttons here.'
             : progressText(table)}
         </Text>
-        <Button
-          look="plain"
-          icon={Languages}
-          label={languages.length > 1 ? 'Manage languages' : 'Add a language'}
-          onPress={() =>
-            navigation.navigate('StaffTabs', { screen: 'Languages' })
-          }
-        />
+        {languages.length === 1 && (
+          <Button
+            look="outlined"
+            icon={Languages}
+            label="Add a language"
+            onPress={() =>
+              navigation.navigate('StaffTabs', { screen: 'Languages' })
+            }
+          />
+        )}
       </View>
       <FilterBar label="Search texts" search={search} onSearch={setSearch}>
         <Chip

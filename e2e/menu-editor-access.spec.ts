@@ -1,0 +1,158 @@
+import type { Page } from '@playwright/test';
+import { typeScale } from '@tableside/design';
+import { addSlot, group } from '../server/src/testing/menu';
+import type { TestRestaurant } from '../server/src/testing/restaurant';
+import {
+  expect,
+  expectAccessible,
+  PHONE,
+  TABLET,
+  test,
+} from './support/fixtures';
+import {
+  button,
+  dishRow,
+  field,
+  openDish,
+  openTab,
+} from './support/menu-editor';
+
+const LONG_NAME = 'Slow-roasted shoulder of lamb with pomegranate molasses';
+
+async function furnish({ owner, addDish }: TestRestaurant) {
+  await owner.call('POST /languages', {
+    body: { code: 'ar', name: 'العربية' },
+  });
+  await addSlot(owner, 'Late', '22:00', '02:00');
+  await addDish(LONG_NAME, 2450, {
+    optionGroups: [group('Side', 1, 1, 'Rice', 'Salad')],
+  });
+  await addDish('Tea', 300, { available: false });
+}
+
+/** Every screen and dialog of the editor in turn. */
+async function tour(page: Page, check: (name: string) => Promise<void>) {
+  async function dialog(opener: string) {
+    await button(page, opener).click();
+    await check(opener);
+    await button(page.getByRole('dialog'), 'Close').first().click();
+  }
+  await expect(dishRow(page, 'Tea')).toContainText('Sold out');
+  await check('dishes');
+  await dialog('Reorder Mains');
+  await dialog(
+    (await button(page, 'Preview').isVisible())
+      ? 'Preview'
+      : 'Preview time: Now',
+  );
+
+  await openDish(page, LONG_NAME);
+  await button(page, 'More about choice 1').click();
+  await field(page, 'Price (EUR)').fill('');
+  await button(page, 'Save').click();
+  await check('dish');
+  await field(page, 'Price (EUR)').fill('24.50');
+  await button(page, 'Back').click();
+
+  await openTab(page, 'Categories');
+  await check('categories');
+  await dialog('Edit Mains');
+  await dialog('Delete Mains');
+  await openTab(page, 'Time slots');
+  await check('slots');
+  await dialog('Edit Late');
+  await openTab(page, 'Translations');
+  await field(page, 'Category: Mains').fill('الأطباق');
+  await check('translations');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeHidden();
+
+  await page.goto('/app/languages');
+  await expect(button(page, 'Edit English')).toBeVisible();
+  await check('languages');
+  await dialog('Add language');
+  await dialog('Edit العربية');
+}
+
+/** Controls that reach past the window's side, unless a strip that scrolls sideways holds them. */
+const cutOff = (page: Page) =>
+  page
+    .locator(
+      'input, textarea, button, [role=switch], [role=radio], [role=checkbox]',
+    )
+    .filter({ visible: true })
+    .evaluateAll((controls) =>
+      controls
+        .filter((control) => {
+          for (let box = control.parentElement; box; box = box.parentElement)
+            if (getComputedStyle(box).overflowX === 'auto') return false;
+          const { left, right } = control.getBoundingClientRect();
+          return left < 0 || right > innerWidth + 1;
+        })
+        .map((control) => control.ariaLabel ?? control.textContent),
+    );
+
+/** As a phone's text size does, this enlarges the words and leaves the boxes alone. */
+const DOUBLED_TEXT = Object.values(typeScale)
+  .map(
+    ({ fontSize, lineHeight }) =>
+      `[style*="font-size: ${fontSize}px"] { font-size: ${2 * fontSize}px !important; line-height: ${2 * lineHeight}px !important }`,
+  )
+  .concat(
+    `input, textarea { font-size: ${2 * typeScale.body.fontSize}px !important }`,
+  )
+  .join('\n');
+
+for (const [name, viewport, css] of [
+  ['at a desk', TABLET, ''],
+  ['at 320 px', { width: 320, height: 640 }, ''],
+  ['with 200% text', PHONE, DOUBLED_TEXT],
+] as const)
+  test(`the editor meets WCAG 2.2 AA and fits ${name}`, async ({
+    restaurant,
+    staffPage,
+  }) => {
+    test.slow();
+    await furnish(restaurant);
+    const page = await staffPage(restaurant.owner, { viewport });
+    await tour(page, (screen) =>
+      test.step(screen, async () => {
+        if (css) await page.addStyleTag({ content: css });
+        if (process.env.SHOTS)
+          await page.screenshot({
+            path: `/tmp/editor-shots/t${viewport.width}-${screen.replaceAll(/\W/g, '')}.png`,
+          });
+        await expectAccessible(page);
+        expect(await cutOff(page)).toEqual([]);
+      }),
+    );
+  });
+
+test('a dish is added and sold out by keyboard alone', async ({
+  restaurant,
+  staffPage,
+}) => {
+  const page = await staffPage(restaurant.owner);
+  const { keyboard } = page;
+  async function tabTo(target: ReturnType<typeof button>) {
+    await expect(target).toBeVisible();
+    const isFocused = () =>
+      target.evaluate((element) => element === document.activeElement);
+    for (let presses = 0; presses < 80 && !(await isFocused()); presses++)
+      await keyboard.press('Tab');
+    await expect(target).toBeFocused();
+  }
+
+  await tabTo(button(page, 'Add dish'));
+  await keyboard.press('Enter');
+  await tabTo(field(page, 'Name'));
+  for (const text of ['Soup', '4,50', 'Starters']) {
+    await keyboard.type(text);
+    await keyboard.press('Tab');
+  }
+  await tabTo(button(page, 'Save'));
+  await keyboard.press('Enter');
+  await tabTo(page.getByRole('switch', { name: 'Soup available' }));
+  await keyboard.press('Space');
+  await expect(dishRow(page, 'Soup')).toContainText(/€4\.50.*Sold out/);
+});
