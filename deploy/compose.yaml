@@ -6,9 +6,10 @@ services:
   proxy:
     image: caddy:2
     restart: unless-stopped
-    command: caddy reverse-proxy --from ${DOMAIN:?Set DOMAIN to the public name of this server} --to tableside:3000
+    environment:
+      DOMAIN: ${DOMAIN:?Set DOMAIN to the public name of this server}
     ports: ['80:80', '443:443', '443:443/udp']
-    volumes: ['certificates:/data']
+    volumes: ['./Caddyfile:/etc/caddy/Caddyfile:ro', 'certificates:/data']
     networks: [front]
     depends_on: [tableside]
 
