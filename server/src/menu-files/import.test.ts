@@ -1,9 +1,14 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { order } from '../testing/restaurant';
 import { listen } from '../testing/socket';
 import { startRestaurant } from '../testing/test-server';
-import { fixture, sendFile, workbook } from './test-files';
+import {
+  FAR_CELL_ROW,
+  fixture,
+  forgedWorkbook,
+  sendFile,
+  sheetXml,
+} from './test-files';
 
 test('a BOM, CRLF, semicolons and a decimal comma, imported twice, give one dish', async () => {
   const { owner } = await startRestaurant();
@@ -198,25 +203,13 @@ test('files past the limits are refused whole while orders go through', async ()
       'name,price',
       ...Array.from({ length: count }, (_, index) => `Dish ${index},5`),
     ].join('\n');
-  const parts = unzipSync(await workbook({ Menu: [['name', 'price']] }));
-  const bomb = Buffer.from(
-    zipSync(
-      {
-        ...parts,
-        'xl/worksheets/sheet1.xml': new Uint8Array(64 * 1024 * 1024),
-      },
-      { level: 1 },
-    ),
-  );
+  const bomb = await forgedWorkbook(new Uint8Array(64 * 1024 * 1024));
   const size = Buffer.from(Uint32Array.of(64 * 1024 * 1024).buffer).toString(
     'latin1',
   );
   const understated = Buffer.from(
     bomb.toString('latin1').replaceAll(size, '\x10\0\0\0'),
     'latin1',
-  );
-  const lastCell = strToU8(
-    '<worksheet><sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData></worksheet>',
   );
 
   for (const [file, status, cause] of [
@@ -225,10 +218,11 @@ test('files past the limits are refused whole while orders go through', async ()
     [dishes(5000), 409, /would have 5,001 dishes/],
     [bomb, 413, /unpacks to more than/],
     [understated, 413, /unpacks to more than/],
+    [await forgedWorkbook(sheetXml(FAR_CELL_ROW)), 413, /far below or beside/],
     [
-      zipSync({ ...parts, 'xl/worksheets/sheet1.xml': lastCell }),
+      await forgedWorkbook(sheetXml('<row r="900000000"></row>')),
       413,
-      /too much time or memory|more than 60,000 rows/,
+      /too much time or memory/,
     ],
   ] as const) {
     const [refusal, sent] = await Promise.all([

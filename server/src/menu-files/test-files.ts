@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { ImportSettings, type ImportReport } from '@tableside/core/api';
 import { currencyDigits } from '@tableside/core/currency';
+import { unzipSync, zipSync } from 'fflate';
 import writeXlsx from 'write-excel-file/node';
 import type { ApiClient } from '../testing/api-client';
 import { planImport } from './plan/plan-import';
@@ -21,6 +22,23 @@ export const workbook = (
       dateFormat: 'dd/mm/yyyy',
     })),
   ).toBuffer();
+
+/** A valid workbook around a sheet that no spreadsheet would write. */
+export async function forgedWorkbook(sheet: File): Promise<Buffer> {
+  const parts = unzipSync(await workbook({ Menu: [['name', 'price']] }));
+  return Buffer.from(
+    zipSync(
+      { ...parts, 'xl/worksheets/sheet1.xml': Buffer.from(sheet) },
+      { level: 1 },
+    ),
+  );
+}
+
+export const sheetXml = (rows: string): string =>
+  `<worksheet><sheetData>${rows}</sheetData></worksheet>`;
+
+export const FAR_CELL_ROW =
+  '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
 
 export function sendFile(
   client: ApiClient,

@@ -5,6 +5,8 @@ import type { Cell, Sheet } from './cell';
 
 const MOST_UNPACKED_MB = 60;
 const BYTES_PER_STEP = 4096;
+/** A filled cell past column ZZ or row 99,999. The library would make every empty cell up to it. */
+const FAR_CELL = /<c r="(?:[A-Z]{3}\d+|[A-Z]+\d{6,})"[^<>/]*>/;
 /** What a spreadsheet shows of a number; beyond it lies the noise of 8.9000000000000004. */
 const SHOWN_FIGURES = 15;
 
@@ -37,6 +39,10 @@ function assertModestSize(bytes: Buffer): void {
     entry.ondata = (error, chunk) => {
       if (error) throw error;
       unpacked(chunk.length);
+      if (FAR_CELL.test(Buffer.from(chunk).toString('latin1')))
+        throw tooLarge(
+          'The workbook has a value far below or beside its table. Copy the menu into a new workbook.',
+        );
     };
     entry.start();
   });
