@@ -7,6 +7,8 @@ import { useMoney } from '../../services/formats';
 import { counted } from '../admin/menu/counted';
 import { duration } from './duration';
 
+const SHORT_FIGURE = 9;
+
 export function Tiles({ today }: { today: Dashboard }) {
   const money = useMoney();
   const { salesMinor, paidBills, avgPrepSeconds, preparedItems } = today;
@@ -46,10 +48,16 @@ function Tile({
   figure,
   detail,
 }: Record<'label' | 'figure' | 'detail', string>) {
+  const wide = useIsWide();
+  // A long sum must not break in the middle, so it gets smaller type or a whole row.
+  const long = figure.length > SHORT_FIGURE;
   return (
-    <View testID={label} style={styles.tile}>
+    <View
+      testID={label}
+      style={[styles.tile, long && !wide && styles.wholeRow]}
+    >
       <Text weight="medium">{label}</Text>
-      <Text variant={useIsWide() ? 'metric' : 'title'}>{figure}</Text>
+      <Text variant={wide && !long ? 'metric' : 'title'}>{figure}</Text>
       <Text variant="caption" color={colors.secondaryOnPanel}>
         {detail}
       </Text>
@@ -60,6 +68,7 @@ function Tile({
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   pair: { flexGrow: 1, flexShrink: 1, flexBasis: 440 },
+  wholeRow: { flexBasis: '100%' },
   tile: {
     flexGrow: 1,
     flexBasis: 130,
