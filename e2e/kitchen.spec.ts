@@ -180,6 +180,10 @@ test.describe('on a server whose clock is not the tablet’s', () => {
     await server.passTime(11 * 60_000);
     await expect(tickets(chef)).toContainText(/11:\d\d of 10 min · Late/);
     await expectAccessible(chef);
+    await chef.setViewportSize(PHONE);
+    await expect(
+      chef.getByRole('tab', { name: 'New, 1, running late' }),
+    ).toBeVisible();
   });
 });
 

@@ -23,7 +23,6 @@ interface Props {
 export function Board({ items, current }: Props) {
   const wide = useIsWide();
   const [opened, setOpened] = useState<Ticket>();
-  const countOf = (column: QueueStatus) => inColumn(items, column).length;
   const list = (column: QueueStatus) => (
     <SteadyList
       key={column}
@@ -55,13 +54,16 @@ export function Board({ items, current }: Props) {
               aria-label={COLUMNS[column].title}
               style={styles.column}
             >
-              <ColumnTitle column={column} count={countOf(column)} />
+              <ColumnTitle
+                column={column}
+                count={inColumn(items, column).length}
+              />
               {list(column)}
             </View>
           ))}
         </View>
       ) : (
-        <ColumnTabs countOf={countOf}>{list}</ColumnTabs>
+        <ColumnTabs items={items}>{list}</ColumnTabs>
       )}
       {opened && (
         <TicketDialog ticket={opened} onClose={() => setOpened(undefined)} />

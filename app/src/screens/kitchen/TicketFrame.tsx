@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
   },
-  table: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  table: { flexGrow: 1, flexShrink: 1 },
   actions: { ...layout.row, gap: 0 },
   allergy: {
     ...layout.row,

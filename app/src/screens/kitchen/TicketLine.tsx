@@ -61,11 +61,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 130,
-    alignItems: 'flex-start',
     gap: 2,
   },
   struck: { textDecorationLine: 'line-through' },
   note: {
+    alignSelf: 'flex-start',
     maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: 1,
