@@ -1,9 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, PHONE, test } from './support/fixtures';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name });
+import { button } from './support/steps';
 
 async function pick(
   page: Page,
@@ -29,9 +27,7 @@ test('an owner goes from a spreadsheet to a live menu, seeing each problem first
 }) => {
   const guest = await guestPage(await restaurant.addTable());
   const page = await staffPage(restaurant.owner, { path: '/app/menu' });
-  await button(page, /^Import/)
-    .first()
-    .click();
+  await button(page, 'Import').click();
   await expect(button(page, 'Choose a file')).toBeVisible();
   await expectAccessible(page);
 
@@ -76,7 +72,7 @@ test('on a phone, the admin marks unknown columns as sizes', async ({
   await expect(page.getByText(/No column holds prices/)).toBeVisible();
   await expect(button(page, 'Nothing to import')).toBeDisabled();
   for (const column of ['Short', 'Long']) {
-    await button(page, `Column “${column}”`).click();
+    await button(page, `Column “${column}”: Not imported`).click();
     await page.getByRole('radio', { name: 'Price of one size' }).click();
   }
   await expectAccessible(page);
@@ -107,17 +103,17 @@ test('an export with a new price previews as that one change', async ({
   await restaurant.addDish('Soup', 500);
   await restaurant.addDish('Stew', 900);
   const page = await staffPage(restaurant.owner, { path: '/app/menu' });
-  async function download(label: string | RegExp) {
+  async function download(label: string) {
     await button(page, 'Export').click();
     await expectAccessible(page);
     const saved = page.waitForEvent('download');
     await button(page, label).click();
     return readFile(await (await saved).path());
   }
-  const workbook = await download(/Excel/);
+  const workbook = await download('Excel workbook (.xlsx)');
   const csv = await download('CSV file');
 
-  await button(page, /^Import/).click();
+  await button(page, 'Import').click();
   await pick(page, 'Choose a file', 'menu.xlsx', workbook);
   await expect(page.getByText('2 unchanged')).toBeVisible();
   await expect(button(page, 'Nothing to import')).toBeDisabled();

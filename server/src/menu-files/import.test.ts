@@ -219,11 +219,6 @@ test('files past the limits are refused whole while orders go through', async ()
     [bomb, 413, /unpacks to more than/],
     [understated, 413, /unpacks to more than/],
     [await forgedWorkbook(sheetXml(FAR_CELL_ROW)), 413, /far below or beside/],
-    [
-      await forgedWorkbook(sheetXml('<row r="900000000"></row>')),
-      413,
-      /too much time or memory/,
-    ],
   ] as const) {
     const [refusal, sent] = await Promise.all([
       sendFile(owner, file),
@@ -236,4 +231,14 @@ test('files past the limits are refused whole while orders go through', async ()
     expect(sent.items).toHaveLength(1);
   }
   expect(await owner.call('GET /dishes')).toHaveLength(1);
+});
+
+test('a workbook that exhausts the reader’s memory is refused, and the next file is read', async () => {
+  const { owner } = await startRestaurant();
+  const file = await forgedWorkbook(sheetXml('<row r="900000000"></row>'));
+  expect(await sendFile(owner, file)).toMatchObject({
+    status: 413,
+    body: { message: expect.stringContaining('too much time or memory') },
+  });
+  expect((await sendFile(owner, 'name,price\nTea,2')).body.created).toBe(1);
 });
