@@ -1,6 +1,6 @@
 import { order } from '../server/src/testing/restaurant';
-import { button } from './support/board';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/steps';
 
 async function soupOnLeeks(restaurant) {
   const leeks = await restaurant.owner.call('POST /stock-items', {

@@ -1,6 +1,6 @@
 import { order } from '../server/src/testing/restaurant';
-import { button } from './support/board';
 import { expect, expectAccessible, PHONE, test } from './support/fixtures';
+import { button } from './support/steps';
 
 /** A table that has ordered 20.00 and asked for the bill. */
 async function askingForTheBill(restaurant, names = ['Burger', 'Salad']) {

@@ -1,20 +1,11 @@
-import { button } from './support/board';
-import { openTab, sendButton } from './support/cart';
+import { sendButton } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, fill, press, tab } from './support/steps';
 
 test.use({
   serverTime: '2027-01-15T08:00:00Z',
   restaurantSettings: { taxPct: 8.2, timeZone: 'Europe/Berlin' },
 });
-
-async function press(page, ...names) {
-  for (const name of names) await button(page, name).click();
-}
-
-async function fill(page, fields) {
-  for (const [label, text] of Object.entries(fields))
-    await page.getByLabel(label, { exact: true }).fill(text);
-}
 
 async function save(page) {
   await press(page, 'Save');
@@ -28,7 +19,7 @@ async function sendCart(page) {
 }
 
 async function requestBill(phone) {
-  await openTab(phone, 'My table');
+  await tab(phone, 'My table');
   await press(phone, 'Request bill');
   await press(phone.getByRole('dialog'), 'Request bill');
   await press(phone, 'View bill');
@@ -70,7 +61,7 @@ test('every role plays a whole day, and the dashboard agrees with sums worked ou
     await press(chef, ...lines.map((line) => `Start ${line}`));
     await server.passTime(minutes * 60_000);
     await press(chef, ...lines.map((line) => `Ready ${line}`));
-    await openTab(waiter, 'Service');
+    await tab(waiter, 'Service');
     await press(waiter, ...lines.map((line) => `Served ${line}`));
   }
 
@@ -151,14 +142,13 @@ test('every role plays a whole day, and the dashboard agrees with sums worked ou
 
   await test.step('dinner is ordered by the waiter, and paid by card on the phone', async () => {
     await server.setTime('2027-01-15T18:05:00Z');
-    await openTab(waiter, 'Floor');
+    await tab(waiter, 'Floor');
     await press(waiter, 'Order for Table 2', 'Add Soup');
     await sendCart(waiter);
-    await waiter.goto('/app/service');
     await cookAndServe(20, '1 × Soup');
 
     const dinner = await guestPage(two);
-    await openTab(dinner, 'My table');
+    await tab(dinner, 'My table');
     await rate(dinner, 'Soup', 5);
     await requestBill(dinner);
     // 8.2% of 7.50 is 0.615, which rounds to 0.62.
