@@ -2,13 +2,13 @@ import sharp from 'sharp';
 import { group } from '../server/src/testing/menu';
 import { expect, PHONE, test } from './support/fixtures';
 import {
-  button,
   dishRow,
   dishRows,
   field,
   openDish,
   pick,
 } from './support/menu-editor';
+import { button } from './support/steps';
 
 test('the first dish needs no detour: its category, options and slot are made on the way', async ({
   restaurant,

@@ -1,12 +1,7 @@
 import { addSlot, group } from '../server/src/testing/menu';
 import { expect, test } from './support/fixtures';
-import {
-  button,
-  dishRow,
-  field,
-  openDish,
-  openTab,
-} from './support/menu-editor';
+import { dishRow, field, openDish, openTab } from './support/menu-editor';
+import { button } from './support/steps';
 
 test('a chef selling out while an admin edits loses neither change', async ({
   restaurant: { owner, hire, addDish },
@@ -134,14 +129,14 @@ test("unsaved work outlasts Back, the browser's Back, a reload and a failed save
   expect((await asked).type()).toBe('beforeunload');
   await (await asked).dismiss();
 
-  await wifi.cut();
+  wifi.drop();
   await button(page, 'Save').click();
   await expect(
     page.getByText('No connection', { exact: true }).last(),
   ).toBeVisible();
   await expect(field(page, 'Name')).toHaveValue('Green tea');
 
-  await wifi.restore();
+  wifi.restore();
   await button(page, 'Save').click();
   await openDish(page, 'Green tea');
   await field(page, 'Name').fill('Mistake');

@@ -9,13 +9,8 @@ import {
   TABLET,
   test,
 } from './support/fixtures';
-import {
-  button,
-  dishRow,
-  field,
-  openDish,
-  openTab,
-} from './support/menu-editor';
+import { dishRow, field, openDish, openTab } from './support/menu-editor';
+import { button } from './support/steps';
 
 const LONG_NAME = 'Slow-roasted shoulder of lamb with pomegranate molasses';
 
@@ -118,10 +113,6 @@ for (const [name, viewport, css] of [
     await tour(page, (screen) =>
       test.step(screen, async () => {
         if (css) await page.addStyleTag({ content: css });
-        if (process.env.SHOTS)
-          await page.screenshot({
-            path: `/tmp/editor-shots/t${viewport.width}-${screen.replaceAll(/\W/g, '')}.png`,
-          });
         await expectAccessible(page);
         expect(await cutOff(page)).toEqual([]);
       }),

@@ -1,13 +1,26 @@
 import { addCategory, addSlot, listed } from '../server/src/testing/menu';
 import { expect, test } from './support/fixtures';
-import {
-  button,
-  dishRow,
-  dishRows,
-  field,
-  openTab,
-  pick,
-} from './support/menu-editor';
+import { dishRow, dishRows, field, openTab, pick } from './support/menu-editor';
+import { button, fill, press, signInByCode, tab } from './support/steps';
+
+test.describe('on a new install', () => {
+  test.use({ serverEnv: { OWNER_EMAILS: '' } });
+
+  test('acceptance check 1: after sign-in and Setup, the Menu editor shows "No dishes yet"', async ({
+    server,
+    openPage,
+  }) => {
+    const page = await openPage('/app/sign-in');
+    await signInByCode(page, server, 'owner@example.com');
+    await fill(page, { 'Restaurant name': 'Olive Yard', 'Tax %': '10' });
+    await press(page, 'Create restaurant');
+    await expect(page.getByRole('heading', { name: 'Tables' })).toBeVisible();
+    await tab(page, 'Menu');
+    await expect(
+      page.getByText('No dishes yet — add your first'),
+    ).toBeVisible();
+  });
+});
 
 test.describe('on a Friday at 12:30 in Los Angeles', () => {
   test.use({

@@ -1,6 +1,7 @@
 import { group } from '../server/src/testing/menu';
 import { expect, test } from './support/fixtures';
-import { button, field, openTab, pick } from './support/menu-editor';
+import { field, openTab, pick } from './support/menu-editor';
+import { button } from './support/steps';
 
 test('a language that the app does not ship is added and translated, buttons included', async ({
   restaurant,

@@ -1,12 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
-type Within = Page | Locator;
-
-export const field = (within: Within, name: string) =>
+export const field = (within: Page | Locator, name: string) =>
   within.getByRole('textbox', { name, exact: true });
-
-export const button = (within: Within, name: string) =>
-  within.getByRole('button', { name, exact: true });
 
 export const dishRows = (page: Page) => page.getByTestId('editor-dish');
 

@@ -52,6 +52,6 @@ export function NothingMatches({
 }
 
 const styles = StyleSheet.create({
-  search: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  search: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
   chips: { ...layout.wrap, maxWidth: '100%' },
 });

@@ -1,7 +1,8 @@
 import { expect, test } from '@jest/globals';
 import type { Dish } from '@tableside/core/api';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderScreen, restaurant } from '../../../testing/render';
+import { restaurant } from '../../../testing/records';
+import { renderScreen } from '../../../testing/render';
 import { MenuEditorScreen } from './MenuEditorScreen';
 
 const restaurantId = restaurant.id;

@@ -34,9 +34,7 @@ export function DishForm({
   );
   const busy = editing.busy || picker.uploading;
   const invalid = Object.keys(form.formState.errors).length > 0;
-  const failure =
-    editing.failure ??
-    (invalid && 'Not saved yet. Check the fields marked in red.');
+  const failure = editing.failure ?? (invalid && 'Check the marked fields.');
 
   const footer = (
     <>
