@@ -13,6 +13,7 @@ test.describe('on a new install', () => {
     const page = await openPage('/app/sign-in');
     await signInByCode(page, server, 'owner@example.com');
     await fill(page, { 'Restaurant name': 'Olive Yard', 'Tax %': '10' });
+    await pick(page, 'Currency', 'AUD · Australian Dollar');
     await press(page, 'Create restaurant');
     await expect(page.getByRole('heading', { name: 'Tables' })).toBeVisible();
     await tab(page, 'Menu');

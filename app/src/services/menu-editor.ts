@@ -6,10 +6,11 @@ import type {
   Restaurant,
   TimeSlot,
 } from '@tableside/core/api';
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useConnection } from '../live/hooks';
-import { useRead, useWrite } from './api-hooks';
+import { readKey, useRead, useWrite } from './api-hooks';
+import type { Input } from './client';
 import { keys } from './query-keys';
 import {
   useCategories,
@@ -95,10 +96,28 @@ const EVERYTHING = [
 
 export const useUploadPhoto = () => useWrite('POST /photos');
 export const useAddDish = () => useWrite('POST /dishes', DISHES);
-export const useEditDish = () => useWrite('PATCH /dishes/:id', DISHES);
 export const useDeleteDish = () => useWrite('DELETE /dishes/:id', DISHES);
 export const useOrderDishes = () =>
   useWrite('PUT /categories/:id/order', DISHES);
+
+/** Shows the saved dish at once: fetching a large menu again takes too long to wait for. */
+export function useEditDish() {
+  const { send, queryClient } = useConnection();
+  return useMutation<Dish, Error, Input<'PATCH /dishes/:id'>>({
+    mutationFn: (input) => send('PATCH /dishes/:id', input),
+    onSuccess(saved) {
+      queryClient.setQueryData<Dish[]>(
+        readKey(keys.dishes, 'GET /dishes'),
+        (dishes) =>
+          dishes?.map((dish) =>
+            dish.id === saved.id && dish.rev < saved.rev ? saved : dish,
+          ),
+      );
+      for (const queryKey of DISHES)
+        void queryClient.invalidateQueries({ queryKey });
+    },
+  });
+}
 
 export const useAddCategory = () =>
   useWrite('POST /categories', [keys.categories]);
