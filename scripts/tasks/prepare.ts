@@ -1,33 +1,47 @@
 // npm runs this before it packs Tableside, and when it installs Tableside from a git URL.
 import {
   existsSync,
-  lstatSync,
   mkdirSync,
   realpathSync,
   rmSync,
+  writeFileSync,
 } from 'node:fs';
-import { basename, join } from 'node:path';
+import { basename, join, relative } from 'node:path';
+import { dependencies } from '../../package.json';
 import { buildProduct } from '../build/product';
-import { ROOT } from '../command';
+import { ROOT, run } from '../command';
 
 /**
- * For `npm install --global <git URL>`, npm links its temporary clone into the global folder,
- * unpacks the package through that link, and deletes the clone. A real folder there survives.
+ * For `npm install --global <git URL>`, npm swaps the folder that it is filling for a link to its
+ * temporary clone, and later deletes the clone. This puts the folder and its dependencies back.
  */
-function replaceLinkToTemporaryClone(prefix: string): void {
+async function mendGlobalInstall(prefix: string): Promise<void> {
   const lib = process.platform === 'win32' ? '' : 'lib';
   const installed = join(prefix, lib, 'node_modules/tableside');
-  if (
+  const isLinkToClone =
     basename(ROOT).startsWith('git-clone') &&
     existsSync(installed) &&
-    lstatSync(installed).isSymbolicLink() &&
-    realpathSync(installed) === realpathSync(ROOT)
-  ) {
-    rmSync(installed);
-    mkdirSync(installed);
-  }
+    realpathSync(installed) === realpathSync(ROOT);
+  if (!isLinkToClone) return;
+  rmSync(installed);
+  mkdirSync(installed);
+  writeFileSync(
+    join(installed, 'package.json'),
+    JSON.stringify({ dependencies }),
+  );
+  // npm goes on to run their install scripts itself.
+  await run(
+    [
+      'npm',
+      'install',
+      '--global=false',
+      '--ignore-scripts',
+      '--no-package-lock',
+    ],
+    { cwd: relative(ROOT, installed) },
+  );
 }
 
 await buildProduct();
 const { npm_config_global_prefix: prefix } = process.env;
-if (prefix) replaceLinkToTemporaryClone(prefix);
+if (prefix) await mendGlobalInstall(prefix);
