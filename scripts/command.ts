@@ -5,8 +5,12 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
-/** Keeps Expo off the network. */
-const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+/** Keeps Expo off the network. Unless headless, its bundler downloads a debugger at every start. */
+const OFFLINE = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
 
 interface CommandOptions {
   /** Relative to the repository's root. */
