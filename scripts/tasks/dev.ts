@@ -1,7 +1,7 @@
 import type { ChildProcess } from 'node:child_process';
 import { watch } from 'node:fs';
 import { join } from 'node:path';
-import { demoPictures } from '../build/demo-pictures';
+import { buildProduct } from '../build/product';
 import { server } from '../build/server';
 import { buildIfChanged } from '../build/target';
 import { ROOT, start, taskArgs } from '../command';
@@ -21,7 +21,8 @@ async function restartServer(): Promise<void> {
   });
 }
 
-await buildIfChanged(demoPictures);
+// QR codes lead to the server's own port, which serves the app as it was at this moment.
+await buildProduct();
 let restarts = restartServer();
 let timer: NodeJS.Timeout | undefined;
 for (const folder of [
