@@ -1,7 +1,8 @@
 import { order } from '../server/src/testing/restaurant';
-import { button, countChimes, expectLive, tickets } from './support/board';
+import { countChimes, expectLive, tickets } from './support/board';
 import { expectText } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/steps';
 
 test('an alert shows once to someone with two roles, leads to its screen, and stays read', async ({
   restaurant,
@@ -51,7 +52,7 @@ test('sound is asked for until the browser allows it, and can be switched off', 
     };
   });
   await chef.goto('/app');
-  await button(chef, 'Tap for sound').click();
+  await chef.getByText('Tap anywhere to turn on sound').click();
   const chimes = await countChimes(chef);
   await chef.getByRole('switch', { name: 'Sound' }).click();
   await expectLive(chef);

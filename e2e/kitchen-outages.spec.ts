@@ -1,6 +1,5 @@
 import { order } from '../server/src/testing/restaurant';
 import {
-  button,
   column,
   countChimes,
   expectLive,
@@ -9,6 +8,7 @@ import {
 } from './support/board';
 import { expectText } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/steps';
 
 test('a silent network is reported within 15 s, never as "Queue clear", and its orders appear on recovery', async ({
   restaurant,

@@ -1,6 +1,5 @@
 import { order } from '../server/src/testing/restaurant';
 import {
-  button,
   column,
   countChimes,
   expectLive,
@@ -16,6 +15,7 @@ import {
   sendButton,
 } from './support/cart';
 import { expect, expectAccessible, PHONE, test } from './support/fixtures';
+import { button } from './support/steps';
 
 test('acceptance check 4: a sent order shows under New within 3 s, and the chef is alerted', async ({
   restaurant,

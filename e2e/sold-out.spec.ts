@@ -1,8 +1,9 @@
 import type { ApiClient } from '../server/src/testing/api-client';
 import { order } from '../server/src/testing/restaurant';
-import { button, expectLive } from './support/board';
+import { expectLive } from './support/board';
 import { expectText, fillCart, sendButton } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/steps';
 
 const path = '/app/sold-out';
 

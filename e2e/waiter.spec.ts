@@ -1,13 +1,8 @@
 import { order } from '../server/src/testing/restaurant';
-import {
-  button,
-  column,
-  expectLive,
-  expectQueue,
-  tickets,
-} from './support/board';
+import { column, expectLive, expectQueue, tickets } from './support/board';
 import { expectText, sendButton } from './support/cart';
 import { expect, expectAccessible, PHONE, test } from './support/fixtures';
+import { button } from './support/steps';
 
 const FLOOR = { path: '/app/floor', viewport: PHONE };
 

@@ -7,9 +7,6 @@ export const column = (page: Page, name: 'New' | 'Preparing' | 'Ready') =>
 export const tickets = (within: Page | Locator) =>
   within.getByTestId('ticket').filter({ visible: true });
 
-export const button = (within: Page | Locator, name: string) =>
-  within.getByRole('button', { name, exact: true });
-
 export const expectLive = (page: Page) =>
   expect(page.getByText('Live', { exact: true })).toBeVisible();
 

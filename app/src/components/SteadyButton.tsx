@@ -6,7 +6,7 @@ import {
   type ComponentProps,
   type ReactNode,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 
 /** As long as systems allow between the two halves of a double tap. */
@@ -28,11 +28,17 @@ export function Place({
 }
 
 /** A button for a step that cannot be undone. Having just appeared or moved, it ignores a tap meant for what was there before. */
-export function SteadyButton({
-  style,
-  ...button
-}: ComponentProps<typeof Button>) {
-  const here = `${use(PlaceContext)}/${button.label}`;
+export function SteadyButton(button: ComponentProps<typeof Button>) {
+  return (
+    <Guard key={button.label}>
+      <Button size="kitchen" {...button} />
+    </Guard>
+  );
+}
+
+/** Apart from the button, so that a shifting board redraws none of them. */
+function Guard({ children }: { children: ReactNode }) {
+  const here = use(PlaceContext);
   const [spot, setSpot] = useState({ place: here, settled: false });
   if (spot.place !== here) setSpot({ place: here, settled: false });
 
@@ -43,14 +49,10 @@ export function SteadyButton({
   }, [here]);
 
   return (
-    <Button
-      size="kitchen"
-      {...button}
-      disabled={!spot.settled}
-      style={[styles.unfaded, style]}
-    />
+    <View aria-disabled={!spot.settled} style={!spot.settled && styles.deaf}>
+      {children}
+    </View>
   );
 }
 
-// Fading would make a busy board flicker.
-const styles = StyleSheet.create({ unfaded: { opacity: 1 } });
+const styles = StyleSheet.create({ deaf: { pointerEvents: 'none' } });

@@ -27,7 +27,7 @@ export function SteadyList({ entries, empty }: Props) {
         <Place at={`${index}.${linesAbove(index)}`}>{item.element}</Place>
       )}
       initialNumToRender={6}
-      windowSize={3}
+      windowSize={2}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.content}
     />

@@ -1,6 +1,7 @@
+import { expect } from '@jest/globals';
 import type { Account } from '@tableside/core/api';
 import type { Role } from '@tableside/core/roles';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 export const accountOf = (role: Role): Account => ({
   userId: `${role}-${Math.random()}`,
@@ -14,8 +15,13 @@ export const accountOf = (role: Role): Account => ({
 
 /** Presses a button once it has stood still for long enough to take a tap. */
 export async function pressSteady(name: string): Promise<void> {
-  const query = { name, disabled: false };
-  fireEvent.press(
-    await screen.findByRole('button', query, { timeout: 10_000 }),
-  );
+  const button = await screen.findByRole('button', { name });
+  await waitFor(() => expect(isGuarded(button)).toBe(false));
+  fireEvent.press(button);
 }
+
+type Element = ReturnType<typeof screen.getByRole>;
+
+export const isGuarded = (element: Element | null): boolean =>
+  !!element &&
+  (element.props['aria-disabled'] === true || isGuarded(element.parent));

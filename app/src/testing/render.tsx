@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Route } from '@tableside/core/api';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 import { Theme } from '../components/Theme';
@@ -18,6 +18,9 @@ type Answers = {
   [R in Route]?:
     client.Answer<R> | ((input: client.Input<R>) => client.Answer<R>);
 };
+
+// React Native loads its modules on first use, which on a cold cache outlasts the usual second.
+configure({ asyncUtilTimeout: 20_000 });
 
 export class SilentSocket {
   addEventListener() {}

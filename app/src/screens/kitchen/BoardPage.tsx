@@ -8,6 +8,7 @@ import { useLiveStatus } from '../../live/hooks';
 import { useObservable } from '../../live/use-observable';
 import { stayAwake } from '../../platform/stay-awake';
 import { useTapQueue, useTaps } from '../../services/board';
+import { SoundPrompt, useSoundBlocked } from '../alerts/SoundPrompt';
 
 /** A page that is watched all through service: it stays awake, and says when taps have yet to be sent. */
 export function BoardPage({ children, ...page }: ComponentProps<typeof Page>) {
@@ -15,17 +16,23 @@ export function BoardPage({ children, ...page }: ComponentProps<typeof Page>) {
   const { waiting, refused } = useTaps();
   const stalled = useObservable(useTapQueue().stalled);
   const offline = useLiveStatus() === 'offline';
+  const silent = useSoundBlocked();
   const held = offline || stalled ? waiting.length : 0;
   return (
     <Page
       {...page}
       scroll={false}
       footer={
-        held > 0 && (
-          <Notice
-            icon={CloudUpload}
-            title={`${held} ${held === 1 ? 'tap' : 'taps'} saved on this device, to be sent when the connection is back`}
-          />
+        (held > 0 || silent) && (
+          <>
+            {silent && <SoundPrompt />}
+            {held > 0 && (
+              <Notice
+                icon={CloudUpload}
+                title={`${held} ${held === 1 ? 'tap' : 'taps'} saved on this device, to be sent when the connection is back`}
+              />
+            )}
+          </>
         )
       }
     >

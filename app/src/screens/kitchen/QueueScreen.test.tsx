@@ -3,7 +3,7 @@ import type { OrderItem } from '@tableside/core/api';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { speaker } from '../../platform/speaker';
-import { accountOf, pressSteady } from '../../testing/board';
+import { accountOf, isGuarded, pressSteady } from '../../testing/board';
 import { orderItem } from '../../testing/records';
 import { renderScreen } from '../../testing/render';
 import { QueueScreen } from './QueueScreen';
@@ -38,9 +38,9 @@ test('a ticket shows its allergy and note, and Start moves it on with a haptic',
   await pressSteady('Start 1 × Tea');
   expect(impactAsync).toHaveBeenCalled();
   fireEvent.press(screen.getByRole('tab', { name: 'Preparing, 1' }));
-  expect(
-    screen.getByRole('button', { name: 'Ready 1 × Tea', disabled: true }),
-  ).toBeTruthy();
+  expect(isGuarded(screen.getByRole('button', { name: 'Ready 1 × Tea' }))).toBe(
+    true,
+  );
   await waitFor(() =>
     expect(request).toHaveBeenCalledWith('PATCH /order-items/:id', {
       params: { id: 'i1' },
