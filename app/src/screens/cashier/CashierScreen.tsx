@@ -13,6 +13,7 @@ import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useMoney, useTimeOfDay } from '../../services/formats';
 import { useSessions } from '../../services/reads';
+import { SoundPrompt, useSoundBlocked } from '../alerts/SoundPrompt';
 
 const URGENCY: LiveSession['status'][] = ['billRequested', 'paid', 'open'];
 
@@ -22,8 +23,9 @@ const byUrgency = (a: LiveSession, b: LiveSession) =>
 const titleOf = ({ tableLabel }: LiveSession) => tableName(tableLabel);
 
 export function CashierScreen() {
+  const silent = useSoundBlocked();
   return (
-    <Page title="Cashier">
+    <Page title="Cashier" footer={silent && <SoundPrompt />}>
       <QueryState query={useSessions()}>
         {(sessions) =>
           sessions.length === 0 ? (
