@@ -24,6 +24,8 @@ const KIND_NAMES: Record<TextKind, string> = {
 /** A source longer than this gets a box of several lines. */
 const ONE_LINE = 48;
 
+const lineCount = (text: string): number => text.split('\n').length;
+
 function contextOf({ kind, owner, ids }: TranslationRow): string {
   const others =
     ids.length > 1 ? ` and ${counted(ids.length - 1, 'other')}` : '';
@@ -53,6 +55,8 @@ export const TranslationField = memo(function TranslationField({
   onType,
 }: Props) {
   const source = row.source.trim().replaceAll('\n', ', ');
+  const text = draft?.text ?? row.text;
+  const isList = row.kind === 'ingredients';
   return (
     <View style={styles.row}>
       <View style={styles.half}>
@@ -70,13 +74,14 @@ export const TranslationField = memo(function TranslationField({
       <TextBox
         label={`${KIND_NAMES[row.kind]}: ${source}`}
         hideLabel
-        value={draft?.text ?? row.text}
-        onChangeText={(text) => onType(lang, row, text)}
+        value={text}
+        onChangeText={(typed) => onType(lang, row, typed)}
         placeholder={row.inherited || 'Missing'}
         multiline={
-          row.kind === 'ingredients' ||
-          row.kind === 'description' ||
-          source.length > ONE_LINE
+          isList || row.kind === 'description' || source.length > ONE_LINE
+        }
+        numberOfLines={
+          isList ? Math.max(lineCount(row.source), lineCount(text)) : undefined
         }
         hint={hintOf(row, draft)}
         error={
