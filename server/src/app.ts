@@ -6,6 +6,7 @@ import fastify, {
   type FastifyInstance,
 } from 'fastify';
 import { LIMITS } from '@tableside/core/limits';
+import { MINUTE_MS } from '@tableside/core/local-time';
 import { accountRoutes } from './accounts/routes';
 import { alertRoutes } from './alerts/routes';
 import { billingRoutes } from './billing/routes';
@@ -54,6 +55,7 @@ export async function buildApp(
     // Fastify's own request lines hold the URL, and `/live?token=` is a secret.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBytes,
+    requestTimeout: 5 * MINUTE_MS,
     trustProxy: services.config.TRUST_PROXY,
     frameworkErrors: handleError,
   });

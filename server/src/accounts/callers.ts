@@ -13,6 +13,8 @@ export interface GuestCaller extends TokenHolder {
   kind: 'guest';
   restaurantId: string;
   sessionId: string;
+  /** The language that the Session was opened in. */
+  lang: string | undefined;
   /** The Session has closed. */
   ended: boolean;
 }
@@ -49,7 +51,7 @@ async function loadCaller(db: Db, token: string): Promise<Caller | null> {
     .selectFrom('tokens')
     .leftJoin('sessions', 'sessions.id', 'tokens.sessionId')
     .selectAll('tokens')
-    .select('sessions.status')
+    .select(['sessions.status', 'sessions.lang'])
     .where('hash', '=', hashSecret(token))
     .executeTakeFirst();
   if (!row) return null;
@@ -61,6 +63,7 @@ async function loadCaller(db: Db, token: string): Promise<Caller | null> {
       expiresAt,
       restaurantId,
       sessionId,
+      lang: row.lang ?? undefined,
       ended: row.status === 'closed',
     };
   if (!userId) return null;

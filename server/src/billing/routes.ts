@@ -2,6 +2,7 @@ import { Payment } from '@tableside/core/api';
 import { MINUTE_MS } from '@tableside/core/local-time';
 import { ownedRow } from '../db/owned';
 import { answerOnce, created } from '../http/idempotency';
+import { perMinuteLimiter } from '../http/rate-limiter';
 import type { Routes } from '../http/router';
 import { everyMinute } from '../live/every-minute';
 import { findSession, sessionIdFor } from '../tables/sessions';
@@ -13,9 +14,16 @@ import { finishPayment, startPayment } from './payments';
 /** Only the id is kept with a key, since a pending payment's outcome comes later. */
 const Started = Payment.pick({ id: true });
 
+const GUEST_PAYMENTS_PER_MINUTE = 30;
+
 export const billingRoutes: Routes = (route, services, app) => {
-  const { db, write, catalogs, config } = services;
+  const { db, write, catalogs, config, clock } = services;
   const gateway = config.CARD_GATEWAY ? createTestGateway() : null;
+  const guestPayments = perMinuteLimiter(
+    GUEST_PAYMENTS_PER_MINUTE,
+    'This table has tried too many cards. Wait a minute.',
+    clock,
+  );
 
   route('POST /bills', ({ caller, body }) =>
     write(caller.restaurantId, async (tx) => {
@@ -40,10 +48,12 @@ export const billingRoutes: Routes = (route, services, app) => {
         tx,
         { tokenId, key },
         { billId: params.id, ...body },
-        async () =>
-          created({
+        async () => {
+          if (caller.kind === 'guest') guestPayments.take(caller.sessionId);
+          return created({
             id: await startPayment(tx, caller, params.id, body, !!gateway),
-          }),
+          });
+        },
       );
       const { id } = Started.parse(JSON.parse(answer.body));
       return ownedRow(tx, 'payments', id, 'payment');

@@ -21,10 +21,10 @@ export const created = (record: object): Answer => ({
   body: JSON.stringify(record),
 });
 
-export const refused = ({ status, body }: ApiError): Answer => ({
-  status,
-  body: JSON.stringify(body),
-});
+export const refused = (
+  { status, body }: ApiError,
+  details: object,
+): Answer => ({ status, body: JSON.stringify({ ...body, ...details }) });
 
 const findAnswer = prepared((db, key: Key) =>
   db
@@ -49,9 +49,15 @@ export async function answerOnce(
 ): Promise<Answer> {
   const requestHash = hash('sha256', JSON.stringify(request), 'base64url');
   const [first] = await findAnswer(tx.db, key);
+  if (first?.requestHash === requestHash) return first;
+  if (first?.requestHash === null) {
+    throw conflict(
+      'key_retired',
+      'This request was settled as not sent. Send it with a new key.',
+      JSON.parse(first.body) as object,
+    );
+  }
   if (first) {
-    if (first.requestHash === null || first.requestHash === requestHash)
-      return first;
     throw conflict(
       'key_reused',
       'This Idempotency-Key was already used for a different request.',
@@ -62,16 +68,15 @@ export async function answerOnce(
   return answer;
 }
 
-/** The key's answer. If no request has used it, none ever will. */
-export async function settleKey(tx: Tx, key: Key): Promise<Answer> {
+/** The key's answer. If no request has used it, none ever will, and `retire` says what to answer instead. */
+export async function settleKey(
+  tx: Tx,
+  key: Key,
+  retire: () => object,
+): Promise<Answer> {
   const [first] = await findAnswer(tx.db, key);
   if (first) return first;
-  const answer = refused(
-    conflict(
-      'key_retired',
-      'This request was settled as not sent. Send it with a new key.',
-    ),
-  );
+  const answer = { status: 409, body: JSON.stringify(retire()) };
   await insertAnswer(tx.db, { ...key, requestHash: null, ...answer });
   return answer;
 }

@@ -5,10 +5,11 @@ import { tooOften } from './api-error';
 export interface RateLimiter {
   /** Refuses with 429 once the key has used up its minute. */
   check: (key: string) => void;
-  count: (key: string) => void;
+  /** Checks, then uses up one. */
+  take: (key: string) => void;
 }
 
-/** Checking and counting are apart, so that only failures, or only new orders, use up the limit. */
+/** The caller decides what uses up the limit: only failures, say, or only new orders. */
 export function perMinuteLimiter(
   limit: number,
   message: string,
@@ -23,12 +24,14 @@ export function perMinuteLimiter(
       ? window
       : { used: 0, endsAt: clock() + MINUTE_MS };
   }
+  function check(key: string): void {
+    const { used, endsAt } = current(key);
+    if (used >= limit) throw tooOften(message, endsAt - clock());
+  }
   return {
-    check(key) {
-      const { used, endsAt } = current(key);
-      if (used >= limit) throw tooOften(message, endsAt - clock());
-    },
-    count(key) {
+    check,
+    take(key) {
+      check(key);
       const { used, endsAt } = current(key);
       windows.set(key, { used: used + 1, endsAt });
     },

@@ -55,6 +55,13 @@ export type Routes = (
 
 const KeyHeader = z.object({ 'idempotency-key': IdempotencyKey });
 
+/** Drops undeclared fields. A mismatch is our fault, so it must not pass for a validation error. */
+function checkedReply(schema: z.ZodType, result: unknown): unknown {
+  const { data, error } = z.safeEncode(schema, result);
+  if (error) throw new Error(`The reply breaks the contract: ${error.message}`);
+  return data;
+}
+
 /** Registers a handler with the access, input and reply schemas that the contract gives its route. */
 export function createRouter(app: FastifyInstance): Router {
   return <R extends Route>(route: R, handler: Handler<R>) => {
@@ -89,7 +96,7 @@ export function createRouter(app: FastifyInstance): Router {
         } as Call<R>);
         if (!Buffer.isBuffer(result))
           return endpoint.reply
-            ? z.encode(endpoint.reply, result)
+            ? checkedReply(endpoint.reply, result)
             : reply.send();
         if (!reply.hasHeader('content-type'))
           reply.type(endpoint.file ?? 'application/json; charset=utf-8');

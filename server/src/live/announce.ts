@@ -13,11 +13,14 @@ export function topicChanged(tx: Tx, topic: Topic, sessionId?: string): void {
 }
 
 /** Call after any write that guests could see on the menu: it drops the caches and refreshes every screen. */
-export async function menuChanged(tx: Tx): Promise<void> {
+export async function menuChanged(
+  tx: Tx,
+  to: Recipients = { roles: ROLES, allGuests: true },
+): Promise<void> {
   await tx.db
     .updateTable('restaurants')
     .set((eb) => ({ menuVersion: eb('menuVersion', '+', 1) }))
     .where('id', '=', tx.restaurantId)
     .execute();
-  announce(tx, { roles: ROLES, allGuests: true }, { type: 'menu.changed' });
+  announce(tx, to, { type: 'menu.changed' });
 }

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@tableside/core/local-time';
 import type { Db } from '../db/schema';
 import type { Tx } from '../db/writer';
 import type { EventBus } from '../live/event-bus';
+import { restaurantRow } from '../restaurant/restaurants';
 import { loadCatalog, type Catalog } from './catalog';
 
 /** Changes evict at once; this is how often "most ordered" is counted again. */
@@ -10,8 +11,13 @@ const FRESH_FOR_MS = 5 * MINUTE_MS;
 
 export interface Catalogs {
   get: (restaurantId: string) => Promise<Catalog>;
-  /** The catalog as this transaction sees it. Pass `menuVersion` if it has been read already. */
-  within: (tx: Tx, menuVersion?: number) => Promise<Catalog>;
+  /** The catalog as this transaction sees it. */
+  within: (tx: Tx) => Promise<Catalog>;
+  /**
+   * The same for a job that has changed nothing on the menu, such as sending or serving, so that
+   * the jobs after it can share its copy. Pass `menuVersion` if it has been read already.
+   */
+  forService: (tx: Tx, menuVersion?: number) => Promise<Catalog>;
 }
 
 interface Entry {
@@ -26,12 +32,27 @@ export function createCatalogs(
   clock: () => number,
 ): Catalogs {
   const cache = new LRUCache<string, Entry>({ max: 200 });
+  /** Read inside a commit that is still open, so not for `get`. */
+  const uncommitted = new LRUCache<string, Catalog>({ max: 20 });
 
   events.subscribe((event) => {
-    if (event.kind === 'resync') cache.clear();
-    if (event.kind === 'frame' && event.frame.type === 'menu.changed')
-      cache.delete(event.restaurantId);
+    for (const copies of [cache, uncommitted]) {
+      if (event.kind === 'resync') copies.clear();
+      if (event.kind === 'frame' && event.frame.type === 'menu.changed')
+        copies.delete(event.restaurantId);
+    }
   });
+
+  async function current(
+    tx: Tx,
+    menuVersion?: number,
+  ): Promise<Catalog | undefined> {
+    const version = menuVersion ?? (await restaurantRow(tx)).menuVersion;
+    return [
+      cache.get(tx.restaurantId)?.loaded,
+      uncommitted.get(tx.restaurantId),
+    ].find((copy) => copy?.version === version);
+  }
 
   return {
     get(restaurantId) {
@@ -49,18 +70,13 @@ export function createCatalogs(
       );
       return entry.loading;
     },
-    async within(tx, menuVersion) {
-      const cached = cache.get(tx.restaurantId)?.loaded;
-      if (!cached) return loadCatalog(tx);
-      menuVersion ??= (
-        await tx.db
-          .selectFrom('restaurants')
-          .select('menuVersion')
-          .where('id', '=', tx.restaurantId)
-          .executeTakeFirstOrThrow()
-      ).menuVersion;
-      // A fresh copy may hold uncommitted rows, so it is not cached.
-      return cached.version === menuVersion ? cached : loadCatalog(tx);
+    within: async (tx) => (await current(tx)) ?? loadCatalog(tx),
+    async forService(tx, menuVersion) {
+      const known = await current(tx, menuVersion);
+      if (known) return known;
+      const catalog = await loadCatalog(tx);
+      uncommitted.set(tx.restaurantId, catalog);
+      return catalog;
     },
   };
 }

@@ -23,7 +23,7 @@ const DELEGATED: Partial<Record<string, Role[]>> = {
   available: ['chef', 'manager'],
   optionGroups: ['chef', 'manager'],
   stockLinks: ['backoffice', 'manager'],
-  rev: ['chef', 'backoffice', 'manager'],
+  seenRev: ['chef', 'backoffice', 'manager'],
 } satisfies Partial<Record<keyof DishPatch, Role[]>>;
 
 async function save(tx: Tx, dish: Dish): Promise<Dish> {
@@ -60,7 +60,7 @@ export const dishRoutes: Routes = (route, { write, catalogs }) => {
       assertRole(caller, ['admin', ...(DELEGATED[field] ?? [])]);
     return write(caller.restaurantId, async (tx) => {
       const dish = await findDish(tx, params.id);
-      if (body.rev !== undefined && body.rev !== dish.rev)
+      if (body.seenRev !== undefined && body.seenRev !== dish.rev)
         throw conflict('edit_conflict', 'Someone else has changed this dish.', {
           dish,
         });

@@ -63,7 +63,7 @@ function replaceGroups(
 /** The dish with the given fields replaced; the rest stay as they were. */
 export function patchedDish(
   dish: Dish,
-  { optionGroups, ...fields }: DishPatch,
+  { optionGroups, seenRev: _, ...fields }: DishPatch,
 ): Dish {
   const next = { ...dish, ...fields, rev: dish.rev + 1 };
   return {

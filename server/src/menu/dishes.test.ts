@@ -150,7 +150,7 @@ test('an edit from an old revision is refused with the dish as it now is', async
   const setPrice = (priceMinor: number) =>
     owner.attempt('PATCH /dishes/:id', {
       params: dish,
-      body: { priceMinor, rev: dish.rev },
+      body: { priceMinor, seenRev: dish.rev },
     });
   expect((await setPrice(350)).status).toBe(200);
   expect(await setPrice(400)).toMatchObject({

@@ -1,5 +1,7 @@
+import { LRUCache } from 'lru-cache';
 import type { Dish, DishChoice, Menu, MenuDish } from '@tableside/core/api';
 import { SHIPPED_LANGS } from '@tableside/core/guest-texts/catalogue';
+import { LIMITS } from '@tableside/core/limits';
 import { DAY_MS } from '@tableside/core/local-time';
 import { nextSlotChange } from '@tableside/core/slot-schedule';
 import {
@@ -146,7 +148,10 @@ interface BuiltMenu {
   from: number;
   until: number;
 }
-const builtMenus = new WeakMap<Catalog, Map<string, BuiltMenu>>();
+const builtMenus = new WeakMap<Catalog, LRUCache<string, BuiltMenu>>();
+
+/** Every language of an ordinary menu fits, and four of the largest. */
+const MOST_BUILT_DISHES = 20_000;
 
 /** The menu as of now, built and compressed once per catalog, language and stretch between slot changes. */
 export function currentMenu(
@@ -154,7 +159,14 @@ export function currentMenu(
   lang: string,
   now: number,
 ): BuiltMenu {
-  const byLang = builtMenus.get(catalog) ?? new Map<string, BuiltMenu>();
+  const byLang =
+    builtMenus.get(catalog) ??
+    new LRUCache<string, BuiltMenu>({
+      max: Math.min(
+        LIMITS.languages,
+        Math.ceil(MOST_BUILT_DISHES / (catalog.dishes.size + 1)),
+      ),
+    });
   const cached = byLang.get(lang);
   if (cached && cached.from <= now && now < cached.until) return cached;
   const menu = buildMenu(catalog, lang, now);

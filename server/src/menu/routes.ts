@@ -25,7 +25,10 @@ export const menuRoutes: Routes = (route, services, app) => {
 
   route('GET /menu', async ({ caller, query, request, reply }) => {
     const catalog = await catalogs.get(caller.restaurantId);
-    const lang = servedLang(catalog, query.lang);
+    const lang = servedLang(
+      catalog,
+      query.lang ?? (caller.kind === 'guest' ? caller.lang : undefined),
+    );
     if (!query.at)
       return negotiate(
         await currentMenu(catalog, lang, clock()).json,

@@ -71,7 +71,7 @@ test('a key settled before its request arrives can never make an order', async (
   expect((await settle('late')).order).toBeNull();
   expect(await send('late')).toMatchObject({
     status: 409,
-    body: { code: 'key_retired' },
+    body: { code: 'key_retired', order: null, excluded: [] },
   });
   expect(await tickets()).toBe(0);
 });
@@ -96,6 +96,19 @@ test('a send can be settled after the Session has closed, but no new one made', 
     status: 409,
     body: { code: 'session_closed' },
   });
+});
+
+test('retiring keys is limited, but a key that has an answer can always be settled', async () => {
+  const { send, settle, guest } = await table();
+  const sent = await send('a');
+  await Promise.all(
+    Array.from({ length: 120 }, (_, n) => settle(`unused-${n}`)),
+  );
+  expect(
+    (await guest.attempt('POST /orders/settle', { body: { key: 'one more' } }))
+      .status,
+  ).toBe(429);
+  expect((await settle('a')).order).toEqual(sent.body);
 });
 
 test('a send with no key is refused', async () => {

@@ -44,7 +44,7 @@ async function settleStock(
 ): Promise<void> {
   const { stockLinks } = fromJson(row.dish);
   if (stockLinks.length === 0) return;
-  const { dishes } = await catalogs.within(tx);
+  const { dishes } = await catalogs.forService(tx);
   const before = await stockLevels(
     tx,
     stockLinks.map((link) => link.stockItemId),

@@ -12,9 +12,9 @@ import type { Routes } from '../http/router';
 import { findSession, sessionIdFor } from '../tables/sessions';
 import { boardItems, finishedItems, sessionItems } from './items';
 import { dismissItem, moveItem } from './moves';
-import { sendOrder } from './sending';
+import { NOTHING_SENT, sendOrder } from './sending';
 
-const NOTHING_SENT: SendOutcome = { order: null, excluded: [] };
+const RETIRED_KEYS_PER_MINUTE = 120;
 
 function outcomeOf(answer: Answer): SendOutcome {
   const body: unknown = JSON.parse(answer.body);
@@ -33,16 +33,18 @@ export const orderRoutes: Routes = (
     'This table has sent too many orders. Wait a minute.',
     clock,
   );
+  const retirements = perMinuteLimiter(
+    RETIRED_KEYS_PER_MINUTE,
+    'Too many sends were settled. Wait a minute.',
+    clock,
+  );
 
   route('POST /orders', async ({ caller, body, key, reply }) => {
     // Loaded before the write, which then only has to confirm the version.
     await catalogs.get(caller.restaurantId);
     const answer = await write(caller.restaurantId, (tx) =>
       answerOnce(tx, { tokenId: caller.tokenId, key }, body, () => {
-        if (caller.kind === 'guest') {
-          guestOrders.check(caller.sessionId);
-          guestOrders.count(caller.sessionId);
-        }
+        if (caller.kind === 'guest') guestOrders.take(caller.sessionId);
         return sendOrder(tx, catalogs, caller, body);
       }),
     );
@@ -52,7 +54,10 @@ export const orderRoutes: Routes = (
   route('POST /orders/settle', async ({ caller, body }) =>
     outcomeOf(
       await write(caller.restaurantId, (tx) =>
-        settleKey(tx, { tokenId: caller.tokenId, key: body.key }),
+        settleKey(tx, { tokenId: caller.tokenId, key: body.key }, () => {
+          retirements.take(caller.tokenId);
+          return NOTHING_SENT;
+        }),
       ),
     ),
   );

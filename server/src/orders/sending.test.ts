@@ -96,6 +96,28 @@ describe('checking and pricing', () => {
     ]);
   });
 
+  test('orders that share a commit with a price change are each priced as of their turn', async () => {
+    const { addDish, seatGuest, owner } = await startRestaurant({
+      env: { ORDER_RATE_LIMIT: '100' },
+    });
+    const [tea, guest] = [await addDish('Tea', 300), await seatGuest()];
+    for (const priceMinor of [400, 500, 600]) {
+      const rush = () => Array.from({ length: 5 }, () => order(guest, tea));
+      await Promise.all([
+        ...rush(),
+        owner.call('PATCH /dishes/:id', { params: tea, body: { priceMinor } }),
+        ...rush(),
+      ]);
+      expect((await order(guest, tea)).items[0].unitPriceMinor).toBe(
+        priceMinor,
+      );
+    }
+    const prices = (await owner.call('GET /order-items')).map(
+      (item) => item.unitPriceMinor,
+    );
+    expect(prices).toEqual(prices.toSorted());
+  });
+
   test('editing or deleting a dish leaves its order as it was', async () => {
     const { addDish, seatGuest, owner } = await startRestaurant();
     const soup = await addDish('Soup', 650, { avgCookMin: 8 });
@@ -116,9 +138,9 @@ describe('checking and pricing', () => {
     const ramen = await addDish('Ramen', 1300, {
       names: { en: 'Ramen', ja: 'ラーメン' },
     });
-    await send(await seatGuest(await addTable(), 'ja'), [
-      one(ramen, { note: 'ねぎ抜き <b>' }),
-    ]);
+    const guest = await seatGuest(await addTable(), 'ja');
+    expect(await listedDishes(guest)).toMatchObject([{ name: 'ラーメン' }]);
+    await send(guest, [one(ramen, { note: 'ねぎ抜き <b>' })]);
     expect(await owner.call('GET /order-items')).toMatchObject([
       { name: 'Ramen', note: 'ねぎ抜き <b>' },
     ]);
@@ -225,6 +247,8 @@ describe('who may order, and how much', () => {
     expect((await send(guest, [one(tea)])).body).toEqual({
       code: 'ordering_paused',
       message: 'Back at 18:00',
+      order: null,
+      excluded: [],
     });
     expect((await byWaiter()).status).toBe(201);
 

@@ -3,6 +3,7 @@ import type {
   OrderInput,
   OrderItem,
   Restaurant,
+  SendOutcome,
   Session,
 } from '@tableside/core/api';
 import { tradingDay } from '@tableside/core/local-time';
@@ -27,6 +28,8 @@ import type { Catalogs } from '../menu/catalogs';
 import { sessionIdFor, settledRefusal } from '../tables/sessions';
 import { announceItem } from './items';
 import { checkCart, type AcceptedLine } from './line-check';
+
+export const NOTHING_SENT: SendOutcome = { order: null, excluded: [] };
 
 const UNMOVED = {
   status: 'new',
@@ -170,9 +173,9 @@ export async function sendOrder(
   const sessionId = sessionIdFor(caller, input.sessionId);
   const [state] = await orderingState(tx.db, { sessionId, restaurantId });
   if (!state) throw notFound('Session');
-  const catalog = await catalogs.within(tx, state.menuVersion);
+  const catalog = await catalogs.forService(tx, state.menuVersion);
   const refusal = whyNotOrdering(caller, state.status, catalog.restaurant);
-  if (refusal) return refused(refusal);
+  if (refusal) return refused(refusal, NOTHING_SENT);
   if (state.charging) await assertNotBeingCharged(tx, sessionId);
 
   const links = input.lines.flatMap(
@@ -214,5 +217,5 @@ export async function sendOrder(
   const message = order
     ? 'Some lines cannot be served and were left out. The rest were sent.'
     : 'None of these lines can be served, so nothing was sent.';
-  return refused(conflict('lines_excluded', message, { order, excluded }));
+  return refused(conflict('lines_excluded', message), { order, excluded });
 }

@@ -82,6 +82,7 @@ export async function rateDish(
     .where('id', '=', dishId)
     .execute();
   topicChanged(tx, 'ratings', sessionId);
-  await menuChanged(tx);
+  // An average is not worth a refetch by every phone; open menus catch up in the background.
+  await menuChanged(tx, { roles: [] });
   return toRating(row);
 }

@@ -47,7 +47,7 @@ export function createTableFinder(db: Db, clock: () => number): TableFinder {
     // Checked after the lookup, so that guesses sent together cannot all slip past.
     wrongCodes.check(ipAddress);
     if (table) return table;
-    wrongCodes.count(ipAddress);
+    wrongCodes.take(ipAddress);
     throw unknownCode();
   };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ROLES } from '../roles';
 import { endpoints } from './endpoint';
-import { distinct, Id, NamesInput, text, Texts } from './fields';
+import { distinct, Id, NamesInput, SortKey, text, Texts } from './fields';
 
 export const Category = z.object({
   id: z.string(),
@@ -15,7 +15,7 @@ export type Category = z.infer<typeof Category>;
 
 export const CategoryInput = z.object({
   names: NamesInput,
-  sort: z.int32().optional(),
+  sort: SortKey.optional(),
   station: text(40).nullish(),
 });
 

@@ -11,6 +11,7 @@ import {
   perLanguage,
   PriceMinor,
   Quantity,
+  SortKey,
   text,
   Texts,
 } from './fields';
@@ -136,7 +137,7 @@ export const DishInput = z.object({
   categoryId: Id,
   names: NamesInput,
   priceMinor: PriceMinor,
-  sort: z.int32().optional(),
+  sort: SortKey.optional(),
   descriptions: perLanguage(text(LIMITS.descriptionLength)).optional(),
   ingredients: perLanguage(IngredientsInput).optional(),
   photoUrl: text(200).nullish(),
@@ -154,7 +155,7 @@ export type DishInput = z.infer<typeof DishInput>;
 
 export const DishPatch = DishInput.partial().extend({
   /** The revision that the editor started from; the edit is refused if the dish has moved on. */
-  rev: z.int().optional(),
+  seenRev: z.int().optional(),
 });
 export type DishPatch = z.infer<typeof DishPatch>;
 

@@ -78,6 +78,9 @@ export const threeDecimals = (max: number) =>
 
 export const Quantity = threeDecimals(1_000_000_000);
 
+/** Leaves room in a 32-bit column for the records added after it. */
+export const SortKey = z.int().min(-1e9).max(1e9);
+
 export const Allergens = z.array(z.enum(ALLERGENS));
 
 export const distinct = <T>(list: T[]): T[] => [...new Set(list)];

@@ -114,10 +114,11 @@ export async function up(schema: SchemaModule): Promise<void> {
     .addColumn('cancelledAt', 'bigint')
     .addColumn('cancelledBy', 'text')
     .execute();
+  // Without the second column, SQLite prefers to walk the whole history by time.
   await schema
     .createIndex('order_items_on_board')
     .on('order_items')
-    .columns(['restaurantId'])
+    .columns(['restaurantId', 'onBoard'])
     .where(sql.ref('onBoard'), '=', 1)
     .execute();
   await schema

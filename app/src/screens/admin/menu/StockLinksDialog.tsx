@@ -34,7 +34,7 @@ export function StockLinksDialog({
     try {
       await edit.mutateAsync({
         params: { id: dish.id },
-        body: { ...links, rev },
+        body: { ...links, seenRev: rev },
       });
     } catch (error) {
       const theirs = dishInConflict(error);

@@ -61,7 +61,7 @@ export function useSaveDish(menu: EditableMenu, langs: readonly string[]) {
     try {
       return await edit.mutateAsync({
         params: { id: base.id },
-        body: { ...toInput(mine), rev: base.rev },
+        body: { ...toInput(mine), seenRev: base.rev },
       });
     } catch (error) {
       const theirs = dishInConflict(error);
