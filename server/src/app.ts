@@ -75,7 +75,11 @@ export async function buildApp(
   );
 
   guardRoutes(app, services.callers);
-  await app.register(websocket, { options: { maxPayload: 1024 } });
+  await app.register(websocket, {
+    options: { maxPayload: 1024 },
+    // A client's bad frame ends its own socket, and is nothing for the log.
+    errorHandler: (_error, socket) => socket.terminate(),
+  });
   await app.register(multipart);
   await registerSystem(app, services, options);
   const route = createRouter(app);

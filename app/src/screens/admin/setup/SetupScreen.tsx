@@ -1,17 +1,24 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { RestaurantInput } from '@tableside/core/api';
+import { matchLang } from '@tableside/core/translation';
 import { widths } from '@tableside/design';
 import { getCalendars, getLocales } from 'expo-localization';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button';
-import { TextField } from '../../../components/form/fields';
+import { SelectField } from '../../../components/form/fields';
 import { useSubmit } from '../../../components/form/use-submit';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { Text } from '../../../components/Text';
 import { useCreateRestaurant } from '../../../services/accounts';
 import { AccountMenu } from '../../sign-in/AccountMenu';
+import { COMMON_LANGUAGES } from '../languages/common-languages';
 import { RestaurantFields } from '../RestaurantFields';
+
+const LANGUAGE_OPTIONS = COMMON_LANGUAGES.map(([code, ownName, inEnglish]) => ({
+  value: code,
+  label: ownName === inEnglish ? ownName : `${ownName} · ${inEnglish}`,
+}));
 
 export function SetupScreen() {
   const [locale] = getLocales();
@@ -21,7 +28,11 @@ export function SetupScreen() {
     defaultValues: {
       name: '',
       currency: locale.currencyCode ?? undefined,
-      defaultLang: locale.languageCode ?? 'en',
+      defaultLang:
+        matchLang(
+          [locale.languageTag],
+          LANGUAGE_OPTIONS.map(({ value }) => value),
+        ) ?? 'en',
       taxPct: 0,
       pricesIncludeTax: false,
       timeZone: getCalendars()[0].timeZone ?? '',
@@ -41,13 +52,12 @@ export function SetupScreen() {
       <FormProvider {...form}>
         <RestaurantFields />
       </FormProvider>
-      <TextField
+      <SelectField
         control={form.control}
         name="defaultLang"
         label="Default language"
-        hint="The language that you write the menu in, as a code: en, es, fr, ar, pt-BR."
-        autoCapitalize="none"
-        autoCorrect={false}
+        options={LANGUAGE_OPTIONS}
+        hint="The one that you write the menu in. You can add any other later, and make it the default."
       />
       {!!failure && <Notice kind="error" title={failure} />}
       <Button
