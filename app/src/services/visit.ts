@@ -5,6 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { Connection } from '../live/connection';
 import { useConnection } from '../live/hooks';
 import { useWantedLang } from '../locales/wanted-lang';
+import { takeArrival } from '../platform/first-screen';
 import { readKey } from './api-hooks';
 import { storedVisit } from './credentials';
 import { keys } from './query-keys';
@@ -20,11 +21,7 @@ interface KnownMenu {
 let justJoined: (Joined & { known?: KnownMenu }) | undefined;
 
 /** Makes a joined Session this device's visit. */
-export function startVisit(
-  code: string,
-  joined: Joined,
-  known?: KnownMenu,
-): void {
+function startVisit(code: string, joined: Joined, known?: KnownMenu): void {
   justJoined = { ...joined, known };
   storedVisit.set({
     token: joined.token,
@@ -58,10 +55,14 @@ export function useJoinTable() {
   const { request } = useConnection();
   const lang = useWantedLang();
   return useMutation({
-    mutationFn: async (code: string) =>
-      startVisit(
-        code,
-        await request('POST /sessions', { body: { code, lang } }),
-      ),
+    async mutationFn(code: string) {
+      const early = await takeArrival();
+      if (early?.code !== code)
+        return startVisit(
+          code,
+          await request('POST /sessions', { body: { code, lang } }),
+        );
+      startVisit(code, early.joined, early.menu && { lang, menu: early.menu });
+    },
   });
 }

@@ -4,12 +4,16 @@ import type { TextKey } from './guest-texts/catalogue';
 import type { Translate } from './guest-texts/translator';
 import { tableName } from './table-name';
 
-export interface DishFact {
-  kind: 'rating' | 'time' | 'servings' | 'weight' | DietTag;
+type ListKind = 'rating' | 'time' | DietTag;
+type Kind = ListKind | 'servings' | 'weight';
+
+export interface DishFact<K extends Kind = Kind> {
+  kind: K;
   text: string;
   /** For a screen reader, where the icon carries half of the meaning. */
   spoken?: string;
 }
+export type ListFact = DishFact<ListKind>;
 
 /** A dish that cannot go into the cart by one tap, at the price that the list shows. */
 export function needsChoice({ optionGroups }: MenuDish): boolean {
@@ -34,16 +38,16 @@ export function menuSubtitle(
     .join(' · ');
 }
 
-function measure(
-  kind: DishFact['kind'],
+function measure<K extends Kind>(
+  kind: K,
   key: TextKey,
   count: number | null,
   t: Translate,
-): DishFact[] {
+): DishFact<K>[] {
   return count ? [{ kind, text: t(key, { count }) }] : [];
 }
 
-function rating(dish: MenuDish, key: TextKey, t: Translate): DishFact[] {
+function rating(dish: MenuDish, key: TextKey, t: Translate): ListFact[] {
   if (dish.ratingCount === 0) return [];
   const values = {
     stars: Math.round(dish.ratingAvg * 10) / 10,
@@ -54,14 +58,14 @@ function rating(dish: MenuDish, key: TextKey, t: Translate): DishFact[] {
   ];
 }
 
-export function dietFacts({ dietTags }: MenuDish, t: Translate): DishFact[] {
+export function dietFacts({ dietTags }: MenuDish, t: Translate): ListFact[] {
   return DIET_TAGS.filter((tag) => dietTags.includes(tag))
     .filter((tag) => tag !== 'vegetarian' || !dietTags.includes('vegan'))
     .map((tag) => ({ kind: tag, text: t(`diet.${tag}`) }));
 }
 
 /** What a row or tile says under the name. A figure that was left empty says nothing. */
-export function listFacts(dish: MenuDish, t: Translate): DishFact[] {
+export function listFacts(dish: MenuDish, t: Translate): ListFact[] {
   return [
     ...rating(dish, 'dish.stars', t),
     ...measure('time', 'dish.minutes', dish.avgCookMin, t),

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { sendsMail } from '../accounts/mail';
+import { serveFirstScreen } from '../first-screen/routes';
 import { createRouter } from '../http/router';
 import type { Services } from '../services';
 import { publicUrl } from './addresses';
@@ -28,7 +29,10 @@ export async function registerSystem(
       exposedHeaders: ['content-disposition', 'date', 'etag', 'retry-after'],
     });
   }
-  if (webDir) await serveWebApp(app, webDir);
+  if (webDir) {
+    await serveWebApp(app, webDir);
+    serveFirstScreen(app, services, webDir);
+  }
 
   app.get('/openapi.json', { config: { allow: ['anyone'] } }, async () =>
     (await import('./openapi')).describeApi(),

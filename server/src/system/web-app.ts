@@ -2,7 +2,7 @@ import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
 /** The app's own pages, which all load the one HTML file. Every other path is the API's. */
-const PAGES = ['/', '/t/:code', '/guest', '/guest/*', '/app', '/app/*'];
+const PAGES = ['/', '/guest', '/guest/*', '/app', '/app/*'];
 
 /** Expo names a file after its content, so that name never means anything else. */
 const HASHED = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;

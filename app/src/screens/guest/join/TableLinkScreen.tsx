@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { Loading } from '../../../components/States';
 import { Redirect } from '../../../navigation/Redirect';
 import type { RootScreenProps } from '../../../navigation/routes';
+import { takeFirstScreen } from '../../../platform/first-screen';
 import { useVisit } from '../../../services/credentials';
 import { useJoinTable } from '../../../services/visit';
 import { JoinForm } from './JoinForm';
@@ -15,7 +16,13 @@ export function TableLinkScreen({ route }: RootScreenProps<'TableLink'>) {
   const { mutate: join } = joining;
   const [failed, setFailed] = useState(false);
   useEffect(() => {
-    if (!known) join(code, { onError: () => setFailed(true) });
+    if (known) return;
+    join(code, {
+      onError() {
+        takeFirstScreen();
+        setFailed(true);
+      },
+    });
   }, [known, code, join]);
 
   if (known || joining.isSuccess) return <Redirect to="Guest" />;

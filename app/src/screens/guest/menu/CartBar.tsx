@@ -1,5 +1,4 @@
 import { subtotalOf } from '@tableside/core/money';
-import { lineMismatch } from '@tableside/core/order-line';
 import { colors, radius, sizes, space, tones, widths } from '@tableside/design';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useTexts } from '../../../locales/texts';
 import { countOf } from '../../../ordering/cart-lines';
+import { lineProblem } from '../../../ordering/line-problem';
 import { useOrdering } from '../../../ordering/ordering-context';
 import { useCart } from '../../../ordering/use-cart';
 import { useMoney } from '../../../services/formats';
@@ -19,10 +19,9 @@ export function CartBar() {
   const lines = useCart((cart) => cart.lines);
   if (lines.length === 0) return null;
 
-  const changed = lines.some((line) => {
-    const dish = dishes.get(line.dishId);
-    return !dish || dish.spokenFor || lineMismatch(dish, line);
-  });
+  const changed = lines.some((line) =>
+    lineProblem(line, dishes.get(line.dishId)),
+  );
   return (
     <Touchable onPress={openCart} style={styles.bar}>
       {changed && (

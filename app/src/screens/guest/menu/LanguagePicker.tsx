@@ -8,7 +8,6 @@ import {
   widths,
 } from '@tableside/design';
 import Languages from 'lucide-react-native/icons/languages';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceRow } from '../../../components/ChoiceRow';
 import { Dialog } from '../../../components/Dialog';
@@ -18,60 +17,67 @@ import { Touchable } from '../../../components/Touchable';
 import { useTexts } from '../../../locales/texts';
 import { useOrdering } from '../../../ordering/ordering-context';
 
-interface Props {
-  menu: Pick<Menu, 'lang' | 'languages'>;
+type Offer = Pick<Menu, 'lang' | 'languages'>;
+
+interface ButtonProps {
+  menu: Offer;
   iconOnly: boolean;
+  onPress: () => void;
 }
 
-export function LanguagePicker({ menu: { lang, languages }, iconOnly }: Props) {
+export function LanguageButton({ menu, iconOnly, onPress }: ButtonProps) {
   const { t } = useTexts();
-  const { setLang } = useOrdering();
-  const [open, setOpen] = useState(false);
-  const title = t('menu.language');
+  const { lang, languages } = menu;
   const current = languages.find(({ code }) => code === lang)?.name ?? lang;
   return (
-    <>
-      <Touchable
-        aria-label={`${title}: ${current}`}
-        onPress={() => setOpen(true)}
-        style={styles.pill}
-      >
-        <Languages size={sizes.smallIcon} color={colors.ink} />
-        {!iconOnly && (
-          <Text
-            variant="secondary"
-            weight="medium"
-            color={colors.ink}
-            numberOfLines={1}
-            style={layout.shrink}
-          >
-            {current}
-          </Text>
-        )}
-      </Touchable>
-      {open && (
-        <Dialog
-          title={title}
-          onClose={() => setOpen(false)}
-          maxWidth={widths.form}
+    <Touchable
+      aria-label={`${t('menu.language')}: ${current}`}
+      onPress={onPress}
+      style={styles.pill}
+    >
+      <Languages size={sizes.smallIcon} color={colors.ink} />
+      {!iconOnly && (
+        <Text
+          variant="secondary"
+          weight="medium"
+          color={colors.ink}
+          numberOfLines={1}
+          style={layout.shrink}
         >
-          <View role="radiogroup" aria-label={title}>
-            {languages.map(({ code, name }) => (
-              <ChoiceRow
-                key={code}
-                kind="radio"
-                label={name}
-                checked={code === lang}
-                onPress={() => {
-                  setLang(code);
-                  setOpen(false);
-                }}
-              />
-            ))}
-          </View>
-        </Dialog>
+          {current}
+        </Text>
       )}
-    </>
+    </Touchable>
+  );
+}
+
+export function LanguageDialog({
+  menu,
+  onClose,
+}: {
+  menu: Offer;
+  onClose: () => void;
+}) {
+  const { t } = useTexts();
+  const { setLang } = useOrdering();
+  const title = t('menu.language');
+  return (
+    <Dialog title={title} onClose={onClose} maxWidth={widths.form}>
+      <View role="radiogroup" aria-label={title}>
+        {menu.languages.map(({ code, name }) => (
+          <ChoiceRow
+            key={code}
+            kind="radio"
+            label={name}
+            checked={code === menu.lang}
+            onPress={() => {
+              setLang(code);
+              onClose();
+            }}
+          />
+        ))}
+      </View>
+    </Dialog>
   );
 }
 

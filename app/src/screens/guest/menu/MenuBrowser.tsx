@@ -1,18 +1,21 @@
 import type { Menu } from '@tableside/core/api';
 import type { QuickPick } from '@tableside/core/quick-picks';
 import { menuColumns, menuSizes, space, widths } from '@tableside/design';
-import { useCallback, useLayoutEffect, useMemo } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePreference } from '../../../store/hooks';
 import { CartBar } from './CartBar';
 import { CategoryChips } from './CategoryChips';
 import { DishList } from './DishList';
+import { FilterDialog } from './FilterDialog';
+import { LanguageDialog } from './LanguagePicker';
 import { menuRows } from './menu-rows';
 import { MenuHeader } from './MenuHeader';
 import { MenuLead } from './MenuLead';
 import { MenuTools } from './MenuTools';
 import { NoDishes } from './NoDishes';
 import { OfflineNotice } from './OfflineNotice';
+import { useEarlyTaps } from './use-early-taps';
 import { useMenuFilter } from './use-menu-filter';
 import { useMenuScroll } from './use-menu-scroll';
 
@@ -25,6 +28,7 @@ interface Props {
 export function MenuBrowser({ menu, width, height }: Props) {
   const found = useMenuFilter(menu);
   const { categories, sections, picks, pick, setPick } = found;
+  const [dialog, setDialog] = useState<'filters' | 'language'>();
   const view = usePreference('grid')[0] ? 'grid' : 'list';
   const columns = menuColumns(width, view);
   const narrow = width < menuSizes.narrow;
@@ -44,8 +48,22 @@ export function MenuBrowser({ menu, width, height }: Props) {
     },
     [setPick, scroll],
   );
+  useEarlyTaps({
+    search: found.setSearch,
+    scrollTo: scroll.scrollTo,
+    openCategory,
+    openPick: setPick,
+    openDialog: setDialog,
+  });
+
   const header = useMemo(
-    () => <MenuHeader menu={menu} narrow={narrow} />,
+    () => (
+      <MenuHeader
+        menu={menu}
+        narrow={narrow}
+        onLanguage={() => setDialog('language')}
+      />
+    ),
     [menu, narrow],
   );
   const lead = useMemo(() => {
@@ -70,7 +88,7 @@ export function MenuBrowser({ menu, width, height }: Props) {
         <MenuTools
           search={found.search}
           onSearch={found.setSearch}
-          matching={categories}
+          onFilters={() => setDialog('filters')}
         />
       )}
       <CategoryChips
@@ -92,6 +110,15 @@ export function MenuBrowser({ menu, width, height }: Props) {
         <OfflineNotice />
         <CartBar />
       </View>
+      {dialog === 'filters' && (
+        <FilterDialog
+          matching={categories}
+          onClose={() => setDialog(undefined)}
+        />
+      )}
+      {dialog === 'language' && (
+        <LanguageDialog menu={menu} onClose={() => setDialog(undefined)} />
+      )}
     </View>
   );
 }

@@ -7,9 +7,15 @@ import { Text } from '../../../components/Text';
 import { useTexts } from '../../../locales/texts';
 import { useOrdering } from '../../../ordering/ordering-context';
 import { CallWaiterButton } from '../table/CallWaiterButton';
-import { LanguagePicker } from './LanguagePicker';
+import { LanguageButton } from './LanguagePicker';
 
-export function MenuHeader({ menu, narrow }: { menu: Menu; narrow: boolean }) {
+interface Props {
+  menu: Menu;
+  narrow: boolean;
+  onLanguage: () => void;
+}
+
+export function MenuHeader({ menu, narrow, onLanguage }: Props) {
   const { t } = useTexts();
   const { tableLabel } = useOrdering();
   return (
@@ -23,7 +29,7 @@ export function MenuHeader({ menu, narrow }: { menu: Menu; narrow: boolean }) {
         </Text>
       </View>
       {menu.languages.length > 1 && (
-        <LanguagePicker menu={menu} iconOnly={narrow} />
+        <LanguageButton menu={menu} iconOnly={narrow} onPress={onLanguage} />
       )}
       <CallWaiterButton />
     </View>

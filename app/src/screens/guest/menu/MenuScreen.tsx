@@ -1,14 +1,20 @@
 import { surfaces } from '@tableside/design';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { QueryState } from '../../../components/States';
 import { SurfaceContext } from '../../../components/Theme';
 import { useOrderingMenu } from '../../../ordering/ordering-context';
+import { takeFirstScreen } from '../../../platform/first-screen';
 import { MenuBrowser } from './MenuBrowser';
 
 export function MenuScreen() {
   const window = useWindowDimensions();
   const [size, setSize] = useState<{ width: number; height: number }>(window);
+  const query = useOrderingMenu();
+  useEffect(() => {
+    if (query.error) takeFirstScreen();
+  }, [query.error]);
+
   return (
     <View
       style={styles.page}
@@ -18,7 +24,7 @@ export function MenuScreen() {
       }
     >
       <SurfaceContext value="guest">
-        <QueryState query={useOrderingMenu()}>
+        <QueryState query={query}>
           {(menu) => (
             <MenuBrowser menu={menu} width={size.width} height={size.height} />
           )}

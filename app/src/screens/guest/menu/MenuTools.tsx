@@ -1,9 +1,7 @@
-import type { MenuCategory } from '@tableside/core/api';
 import { colors, space, surfaces } from '@tableside/design';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge } from '../../../components/Badge';
 import { IconButton } from '../../../components/IconButton';
@@ -11,23 +9,17 @@ import { layout } from '../../../components/layout';
 import { SearchField } from '../../../components/SearchField';
 import { useTexts } from '../../../locales/texts';
 import { usePreference } from '../../../store/hooks';
-import { FilterDialog } from './FilterDialog';
 
 interface Props {
   search: string;
   onSearch: (text: string) => void;
-  matching: readonly MenuCategory[];
+  onFilters: () => void;
 }
 
 /** Search, filters and the grid toggle. */
-export const MenuTools = memo(function MenuTools({
-  search,
-  onSearch,
-  matching,
-}: Props) {
+export function MenuTools({ search, onSearch, onFilters }: Props) {
   const { t } = useTexts();
   const [grid, setGrid] = usePreference('grid');
-  const [filtering, setFiltering] = useState(false);
   const filtersOn =
     usePreference('diets')[0].length +
     usePreference('avoidedAllergens')[0].length;
@@ -45,7 +37,7 @@ export const MenuTools = memo(function MenuTools({
           icon={SlidersHorizontal}
           label={filtersOn > 0 ? `${title}, ${filtersOn}` : title}
           fill={filtersOn > 0 ? colors.brand : surfaces.guest.field}
-          onPress={() => setFiltering(true)}
+          onPress={onFilters}
         />
         <CountBadge count={filtersOn} style={styles.count} />
       </View>
@@ -55,12 +47,9 @@ export const MenuTools = memo(function MenuTools({
         fill={surfaces.guest.field}
         onPress={() => setGrid(!grid)}
       />
-      {filtering && (
-        <FilterDialog matching={matching} onClose={() => setFiltering(false)} />
-      )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   tools: { ...layout.row, paddingHorizontal: space.lg, paddingTop: space.md },

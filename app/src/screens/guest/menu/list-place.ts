@@ -57,9 +57,9 @@ export function createListPlace() {
       });
       return first;
     },
-    /** Asks for this id at the top of the view; without one, for the start of the list. */
-    moveTo(id?: string): void {
-      anchors = id ? [{ id, top: 0 }] : [];
+    /** Asks for this id `top` below the top of the view; without one, for the start of the list. */
+    moveTo(id?: string, top = 0): void {
+      anchors = id ? [{ id, top }] : [];
     },
     /** The scroll offset that puts the noted place back, unless all of it has gone. */
     offsetIn(rows: readonly PlacedRow[]): number | undefined {

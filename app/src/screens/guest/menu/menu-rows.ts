@@ -10,7 +10,7 @@ export type MenuRow = PlacedRow & { sectionId?: string } & (
   );
 
 /** What a row usually measures; the real height replaces it once the row has been drawn. */
-const USUAL_HEIGHTS = { heading: 42, list: 137, textOnly: 93, grid: 252 };
+const USUAL_HEIGHTS = { heading: 42, list: 133, textOnly: 93, grid: 250 };
 
 const LEAD: MenuRow = { kind: 'lead', key: 'lead', ids: [], usualHeight: 0 };
 

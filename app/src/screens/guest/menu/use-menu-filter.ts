@@ -1,10 +1,6 @@
 import type { Menu } from '@tableside/core/api';
 import { filterMenu } from '@tableside/core/menu-filter';
-import {
-  offeredPicks,
-  pickedDishes,
-  type QuickPick,
-} from '@tableside/core/quick-picks';
+import { offeredPicks, pickedDishes } from '@tableside/core/quick-picks';
 import { useCallback, useMemo, useState } from 'react';
 import { useTexts } from '../../../locales/texts';
 import { usePreference } from '../../../store/hooks';
@@ -13,7 +9,7 @@ import { usePreference } from '../../../store/hooks';
 export function useMenuFilter(menu: Menu) {
   const { t } = useTexts();
   const [search, setSearch] = useState('');
-  const [wantedPick, setPick] = useState<QuickPick>();
+  const [wantedPick, setPick] = useState<string>();
   const [diets, setDiets] = usePreference('diets');
   const [avoided, setAvoided] = usePreference('avoidedAllergens');
 

@@ -33,6 +33,10 @@ export function useMenuScroll(rows: MenuRow[]) {
         place.moveTo(id);
         hold();
       },
+      scrollTo(id: string, top: number): void {
+        place.moveTo(id, top);
+        hold();
+      },
       onRowHeight(row: MenuRow, height: number): void {
         if (place.measured(row, height)) hold();
       },
