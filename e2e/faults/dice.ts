@@ -1,5 +1,3 @@
-export type Dice = ReturnType<typeof dice>;
-
 /** Repeatable chance: the minimal standard generator of Park and Miller. */
 export function dice(seed: number) {
   let state = (seed * 7919) % 2147483647 || 1;

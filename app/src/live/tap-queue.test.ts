@@ -85,6 +85,23 @@ test('taps made offline survive a restart and go before newer ones', async () =>
   expect(after.state.get()).toEqual({ waiting: [], refused: [] });
 });
 
+test('two tabs that tap while offline keep each other’s taps', async () => {
+  const { network, moves, launch } = kitchen({});
+  network.error = failure();
+  const tabs = [launch(), launch()];
+  await settle();
+  for (const [index, id] of ['soup', 'stew'].entries()) {
+    tabs[index].push(tap(id, 'preparing'));
+    await settle();
+  }
+  tabs.forEach((tab) => tab.stop());
+
+  network.error = null;
+  launch();
+  await settle();
+  expect(moves).toEqual(['soup preparing', 'stew preparing']);
+});
+
 test('a refused tap is reported once, blocks nothing, and outlives a restart until it is read', async () => {
   const { moves, launch } = kitchen({ soup: 'cancelled' });
   const before = launch();

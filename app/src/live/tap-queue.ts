@@ -28,6 +28,8 @@ interface Options {
 
 const NO_TAPS: Taps = { waiting: [], refused: [] };
 
+const nameOf = ({ id, to }: Tap): string => `${id} ${to}`;
+
 /** Staff taps, sent one at a time in the order they were made, through outages and restarts. */
 export function createTapQueue({
   connection,
@@ -43,22 +45,39 @@ export function createTapQueue({
   let sending = false;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
+  /** Every tap that has been in this queue. Any other in storage is another tab's. */
+  const own = new Set<string>();
+
+  async function readStored(): Promise<Taps> {
+    const text = await storage.getItem(storageKey);
+    return text ? JSON.parse(text) : NO_TAPS;
+  }
+
   // Storage that fails must not stop service: the taps then last only as long as the app does.
-  let stored = storage
-    .getItem(storageKey)
-    .then((text) => {
-      const earlier: Taps = text ? JSON.parse(text) : NO_TAPS;
+  let stored = readStored()
+    .then((earlier) => {
       const waiting = [...earlier.waiting, ...state.get().waiting];
+      for (const tap of waiting) own.add(nameOf(tap));
       state.set({ waiting, refused: earlier.refused });
     })
     .catch(() => {});
   const restored = stored;
 
+  async function store(): Promise<void> {
+    const others = (await readStored()).waiting.filter(
+      (tap) => !own.has(nameOf(tap)),
+    );
+    const { waiting, refused } = state.get();
+    await storage.setItem(
+      storageKey,
+      JSON.stringify({ waiting: [...others, ...waiting], refused }),
+    );
+  }
+
   function change(next: Partial<Taps>): void {
+    for (const tap of next.waiting ?? []) own.add(nameOf(tap));
     state.set({ ...state.get(), ...next });
-    stored = stored
-      .then(() => storage.setItem(storageKey, JSON.stringify(state.get())))
-      .catch(() => {});
+    stored = stored.then(store).catch(() => {});
   }
 
   async function deliver({ id, to }: Tap): Promise<void> {

@@ -6,7 +6,12 @@ import { guardRoutes } from '../http/access';
 import { handleError } from '../http/error-handler';
 import { openRestaurant } from '../testing/restaurant';
 import { startServer } from '../testing/test-server';
-import { fileForm, furnishedServer, MARK, pictureForm } from './furnished';
+import {
+  fileForm,
+  furnishedServer,
+  MARK,
+  pictureForm,
+} from '../testing/furnished';
 
 const STAFF = 'admin manager chef waiter cashier backoffice';
 const FLOOR = 'manager waiter cashier';

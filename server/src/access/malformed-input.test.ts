@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { API } from '@tableside/core/api';
-import { fileForm, furnishedServer } from './furnished';
+import { fileForm, furnishedServer } from '../testing/furnished';
 
 const SEED = Number(process.env.FUZZ_SEED ?? 20270106);
 const TRIES = Number(process.env.FUZZ_TRIES ?? 40);

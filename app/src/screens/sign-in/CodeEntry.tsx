@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useTexts } from '../../locales/texts';
+import { Direction } from '../../platform/Direction';
 import { font } from '../../platform/fonts';
 import {
   useAskForCode,
@@ -25,7 +26,7 @@ interface Props {
 }
 
 export function CodeEntry({ email, onSignedIn, onBack }: Props) {
-  const { t } = useTexts();
+  const { t, lang } = useTexts();
   const boxes = useRef<OtpInputRef>(null);
   const [verify, resend] = [useVerifyCode(), useAskForCode()];
   const [wait, setWait] = useState(RESEND_AFTER_SECONDS);
@@ -53,20 +54,22 @@ export function CodeEntry({ email, onSignedIn, onBack }: Props) {
       <Text centred>
         {t(onConsole ? 'signIn.onConsole' : 'signIn.sentTo', { email })}
       </Text>
-      <OtpInput
-        ref={boxes}
-        numberOfDigits={6}
-        type="numeric"
-        focusColor={colors.green}
-        hideStick
-        onFilled={check}
-        textInputProps={{ 'aria-label': t('signIn.code') }}
-        theme={{
-          containerStyle: styles.boxes,
-          pinCodeContainerStyle: styles.box,
-          pinCodeTextStyle: styles.digit,
-        }}
-      />
+      <Direction lang={lang} rtl={false}>
+        <OtpInput
+          ref={boxes}
+          numberOfDigits={6}
+          type="numeric"
+          focusColor={colors.green}
+          hideStick
+          onFilled={check}
+          textInputProps={{ 'aria-label': t('signIn.code') }}
+          theme={{
+            containerStyle: styles.boxes,
+            pinCodeContainerStyle: styles.box,
+            pinCodeTextStyle: styles.digit,
+          }}
+        />
+      </Direction>
       {isWrong ? (
         <Notice kind="error" title={t('signIn.wrongCode')} />
       ) : (
@@ -102,7 +105,7 @@ export function CodeEntry({ email, onSignedIn, onBack }: Props) {
 }
 
 const styles = StyleSheet.create({
-  boxes: { gap: space.sm, direction: 'ltr' },
+  boxes: { gap: space.sm },
   box: {
     flex: 1,
     width: 'auto',

@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 import { ROLES, type Role } from '@tableside/core/roles';
-import type { ApiClient } from '../testing/api-client';
-import { openRestaurant, order, signIn } from '../testing/restaurant';
-import { payAndClose, payInCash } from '../testing/shortcuts';
-import { startServer } from '../testing/test-server';
+import type { ApiClient } from './api-client';
+import { openRestaurant, order, signIn } from './restaurant';
+import { payAndClose, payInCash } from './shortcuts';
+import { startServer } from './test-server';
 
 export function fileForm(
   name: string,
