@@ -2,7 +2,11 @@ import { sql } from 'kysely';
 import type { OrderItem } from '@tableside/core/api';
 import { ROLES } from '@tableside/core/roles';
 import { fromJson, toIso } from '../db/columns';
-import type { OrderItemRow, OrderRow } from '../db/migrations/005-orders';
+import type {
+  DishCopy,
+  OrderItemRow,
+  OrderRow,
+} from '../db/migrations/005-orders';
 import type { Scope } from '../db/owned';
 import type { Db } from '../db/schema';
 import type { Tx } from '../db/writer';
@@ -11,17 +15,26 @@ import { announce } from '../live/announce';
 
 const FINISHED_ITEMS_SHOWN = 500;
 
+/** What all the items of an order share. */
+export type Ticket = Pick<
+  OrderItem,
+  'orderNumber' | 'tableLabel' | 'allergies' | 'sentAt'
+>;
+
 /** An item with what its ticket shows of its order and table. */
 export type TicketRow = OrderItemRow &
   Pick<OrderRow, 'number' | 'allergies'> & { tableLabel: string };
 
-export function toItem(row: TicketRow): OrderItem {
+export function describeItem(
+  row: OrderItemRow,
+  { name, names, choices, avgCookMin, station }: DishCopy,
+  { orderNumber, tableLabel, allergies, sentAt }: Ticket,
+): OrderItem {
   const {
     id,
     orderId,
     position,
     sessionId,
-    tableLabel,
     dishId,
     qty,
     note,
@@ -29,16 +42,17 @@ export function toItem(row: TicketRow): OrderItem {
     status,
     rev,
   } = row;
-  const { name, names, choices, avgCookMin, station } = fromJson(row.dish);
+  const movedAt =
+    row.cancelledAt ?? row.servedAt ?? row.readyAt ?? row.preparingAt;
   return {
     id,
     orderId,
-    orderNumber: row.number,
+    orderNumber,
     position,
     sessionId,
     tableLabel,
-    sentAt: toIso(row.sentAt),
-    allergies: fromJson(row.allergies),
+    sentAt,
+    allergies,
     dishId,
     name,
     names,
@@ -50,21 +64,23 @@ export function toItem(row: TicketRow): OrderItem {
     avgCookMin,
     station,
     status,
-    statusAt: toIso(
-      row.cancelledAt ??
-        row.servedAt ??
-        row.readyAt ??
-        row.preparingAt ??
-        row.sentAt,
-    ),
+    statusAt: movedAt === null ? sentAt : toIso(movedAt),
     startedAt: row.preparingAt === null ? null : toIso(row.preparingAt),
     onBoard: row.onBoard === 1,
     rev,
   };
 }
 
-export function announceItem(tx: Tx, row: TicketRow): OrderItem {
-  const item = toItem(row);
+export function toItem(row: TicketRow): OrderItem {
+  return describeItem(row, fromJson(row.dish), {
+    orderNumber: row.number,
+    tableLabel: row.tableLabel,
+    allergies: fromJson(row.allergies),
+    sentAt: toIso(row.sentAt),
+  });
+}
+
+export function announceItem(tx: Tx, item: OrderItem): OrderItem {
   announce(
     tx,
     { roles: ROLES, sessionId: item.sessionId },
@@ -145,5 +161,5 @@ export async function relabelItems(tx: Tx, sessionId: string): Promise<void> {
   for (const row of await tickets(tx.db)
     .where('item.sessionId', '=', sessionId)
     .execute())
-    announceItem(tx, row);
+    announceItem(tx, toItem(row));
 }

@@ -33,7 +33,7 @@ async function updateItem(
     .set(revised)
     .where('id', '=', row.id)
     .execute();
-  return announceItem(tx, { ...row, ...revised });
+  return announceItem(tx, toItem({ ...row, ...revised }));
 }
 
 async function settleStock(

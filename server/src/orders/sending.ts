@@ -1,49 +1,26 @@
 import type {
   Order,
   OrderInput,
-  OrderItem,
   Restaurant,
   SendOutcome,
   Session,
 } from '@tableside/core/api';
 import { tradingDay } from '@tableside/core/local-time';
-import { chosenOf, unitPrice } from '@tableside/core/options';
-import { pickText } from '@tableside/core/translation';
 import type { RestaurantCaller } from '../accounts/callers';
-import { raiseAlert } from '../alerts/alerts';
 import { assertNotBeingCharged, pendingPayments } from '../billing/bills';
-import { newId, toIso, toJson } from '../db/columns';
-import type {
-  DishCopy,
-  OrderItemRow,
-  OrderRow,
-} from '../db/migrations/005-orders';
+import type { OrderRow } from '../db/migrations/005-orders';
 import { prepared } from '../db/prepared';
 import type { Tx } from '../db/writer';
 import { conflict, notFound, type ApiError } from '../http/api-error';
 import { created, refused, type Answer } from '../http/idempotency';
 import { stockLevels, storeStockLevels } from '../inventory/stock-levels';
-import { momentAt, type Catalog } from '../menu/catalog';
+import { momentAt } from '../menu/catalog';
 import type { Catalogs } from '../menu/catalogs';
 import { sessionIdFor, settledRefusal } from '../tables/sessions';
-import { announceItem } from './items';
-import { checkCart, type AcceptedLine } from './line-check';
+import { checkCart } from './line-check';
+import { storeOrder } from './store-order';
 
 export const NOTHING_SENT: SendOutcome = { order: null, excluded: [] };
-
-const UNMOVED = {
-  status: 'new',
-  onBoard: 1,
-  rev: 0,
-  preparingAt: null,
-  preparingBy: null,
-  readyAt: null,
-  readyBy: null,
-  servedAt: null,
-  servedBy: null,
-  cancelledAt: null,
-  cancelledBy: null,
-} as const;
 
 const orderingState = prepared(
   (
@@ -76,14 +53,6 @@ const storeOrderNumber = prepared(
   ) => db.updateTable('restaurants').set(latest).where('id', '=', id),
 );
 
-const insertOrder = prepared((db, row: OrderRow) =>
-  db.insertInto('orders').values(row),
-);
-
-const insertItem = prepared((db, row: OrderItemRow) =>
-  db.insertInto('order_items').values(row),
-);
-
 /** Staff can still add to a table whose guests cannot. */
 function whyNotOrdering(
   caller: RestaurantCaller,
@@ -103,63 +72,6 @@ function whyNotOrdering(
         restaurant.pauseMessage || 'The kitchen has paused ordering.',
       )
     : null;
-}
-
-function copyOf({ dish, line }: AcceptedLine, catalog: Catalog): DishCopy {
-  const chain = [catalog.restaurant.defaultLang];
-  return {
-    name: pickText(dish.names, chain),
-    names: dish.names,
-    choices: chosenOf(dish, line.choiceIds).map(({ id, names }) => ({
-      id,
-      name: pickText(names, chain),
-      names,
-    })),
-    avgCookMin: dish.avgCookMin,
-    station:
-      catalog.categories.find(({ id }) => id === dish.categoryId)?.station ??
-      null,
-    stockLinks: dish.stockLinks,
-  };
-}
-
-async function storeOrder(
-  tx: Tx,
-  order: OrderRow,
-  tableLabel: string,
-  lines: AcceptedLine[],
-  catalog: Catalog,
-): Promise<Order> {
-  const { id, restaurantId, sessionId, number, placedBy, allergies, sentAt } =
-    order;
-  await insertOrder(tx.db, order);
-  const items: OrderItem[] = [];
-  for (const [position, accepted] of lines.entries()) {
-    const { dish, line } = accepted;
-    const copy = copyOf(accepted, catalog);
-    const row: OrderItemRow = {
-      id: newId(),
-      restaurantId,
-      sessionId,
-      orderId: id,
-      position,
-      dishId: dish.id,
-      dish: toJson(copy),
-      qty: line.qty,
-      note: line.note,
-      unitPriceMinor: unitPrice(dish, line.choiceIds),
-      sentAt,
-      ...UNMOVED,
-    };
-    await insertItem(tx.db, row);
-    items.push(announceItem(tx, { ...row, number, allergies, tableLabel }));
-  }
-  await raiseAlert(tx, 'orderPlaced', {
-    refId: id,
-    tableLabel,
-    orderNumber: number,
-  });
-  return { id, sessionId, number, placedBy, sentAt: toIso(sentAt), items };
 }
 
 /** Checks and prices every line, stores those that can be served, and names those that cannot. */
@@ -200,17 +112,14 @@ export async function sendOrder(
       orderNumber: number,
     });
     const placedBy = caller.kind === 'guest' ? caller.tokenId : caller.userId;
-    const row: OrderRow = {
-      id: newId(),
-      restaurantId,
+    order = await storeOrder(tx, catalog, {
       sessionId,
       number,
       placedBy,
-      allergies: toJson(input.allergies),
-      sentAt: now,
-      readyAlerted: 0,
-    };
-    order = await storeOrder(tx, row, state.tableLabel, accepted, catalog);
+      tableLabel: state.tableLabel,
+      allergies: input.allergies,
+      lines: accepted,
+    });
     await storeStockLevels(tx, catalog.dishes.values(), stockBefore, stock);
   }
   if (order && excluded.length === 0) return created(order);
