@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { typeScale } from '@tableside/design';
 import { addSlot, group } from '../server/src/testing/menu';
 import type { TestRestaurant } from '../server/src/testing/restaurant';
+import { cutOff, DOUBLED_TEXT, tabTo } from './support/access';
 import {
   expect,
   expectAccessible,
@@ -69,35 +69,6 @@ async function tour(page: Page, check: (name: string) => Promise<void>) {
   await dialog('Edit العربية');
 }
 
-/** Controls that reach past the window's side, unless a strip that scrolls sideways holds them. */
-const cutOff = (page: Page) =>
-  page
-    .locator(
-      'input, textarea, button, [role=switch], [role=radio], [role=checkbox]',
-    )
-    .filter({ visible: true })
-    .evaluateAll((controls) =>
-      controls
-        .filter((control) => {
-          for (let box = control.parentElement; box; box = box.parentElement)
-            if (getComputedStyle(box).overflowX === 'auto') return false;
-          const { left, right } = control.getBoundingClientRect();
-          return left < 0 || right > innerWidth + 1;
-        })
-        .map((control) => control.ariaLabel ?? control.textContent),
-    );
-
-/** As a phone's text size does, this enlarges the words and leaves the boxes alone. */
-const DOUBLED_TEXT = Object.values(typeScale)
-  .map(
-    ({ fontSize, lineHeight }) =>
-      `[style*="font-size: ${fontSize}px"] { font-size: ${2 * fontSize}px !important; line-height: ${2 * lineHeight}px !important }`,
-  )
-  .concat(
-    `input, textarea { font-size: ${2 * typeScale.body.fontSize}px !important }`,
-  )
-  .join('\n');
-
 for (const [name, viewport, css] of [
   ['at a desk', TABLET, ''],
   ['at 320 px', { width: 320, height: 640 }, ''],
@@ -125,25 +96,17 @@ test('a dish is added and sold out by keyboard alone', async ({
 }) => {
   const page = await staffPage(restaurant.owner);
   const { keyboard } = page;
-  async function tabTo(target: ReturnType<typeof button>) {
-    await expect(target).toBeVisible();
-    const isFocused = () =>
-      target.evaluate((element) => element === document.activeElement);
-    for (let presses = 0; presses < 80 && !(await isFocused()); presses++)
-      await keyboard.press('Tab');
-    await expect(target).toBeFocused();
-  }
 
-  await tabTo(button(page, 'Add dish'));
+  await tabTo(page, button(page, 'Add dish'));
   await keyboard.press('Enter');
-  await tabTo(field(page, 'Name'));
+  await tabTo(page, field(page, 'Name'));
   for (const text of ['Soup', '4,50', 'Starters']) {
     await keyboard.type(text);
     await keyboard.press('Tab');
   }
-  await tabTo(button(page, 'Save'));
+  await tabTo(page, button(page, 'Save'));
   await keyboard.press('Enter');
-  await tabTo(page.getByRole('switch', { name: 'Soup available' }));
+  await tabTo(page, page.getByRole('switch', { name: 'Soup available' }));
   await keyboard.press('Space');
   await expect(dishRow(page, 'Soup')).toContainText(/€4\.50.*Sold out/);
 });

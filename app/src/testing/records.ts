@@ -1,4 +1,5 @@
 import type { MenuDish, OrderItem, Restaurant } from '@tableside/core/api';
+import { menuDish as namedDish } from '@tableside/core/testing/menu-dish';
 
 export const restaurant: Restaurant = {
   id: 'r1',
@@ -14,25 +15,8 @@ export const restaurant: Restaurant = {
   createdAt: '2027-01-01T00:00:00.000Z',
 };
 
-export const menuDish = (fields: Partial<MenuDish> = {}): MenuDish => ({
-  id: 'tea',
-  name: 'Tea',
-  description: '',
-  ingredients: [],
-  priceMinor: 500,
-  photoUrl: null,
-  avgCookMin: null,
-  servings: null,
-  weightG: null,
-  dietTags: [],
-  allergens: null,
-  ratingAvg: 0,
-  ratingCount: 0,
-  optionGroups: [],
-  spokenFor: false,
-  recentOrders: 0,
-  ...fields,
-});
+export const menuDish = (fields: Partial<MenuDish> = {}): MenuDish =>
+  namedDish('Tea', { id: 'tea', ...fields });
 
 export const orderItem = (fields: Partial<OrderItem> = {}): OrderItem => ({
   id: 'i1',
