@@ -44,7 +44,7 @@ interface Fixtures {
     who: Role | ApiClient,
     options?: PageOptions & { path?: string },
   ) => Promise<Page>;
-  /** A phone that has followed the table's QR code. */
+  /** A phone that has followed the table's QR code, once the app has taken over from the server's page. */
   guestPage: (table: { code: string }, options?: PageOptions) => Promise<Page>;
 }
 
@@ -102,7 +102,9 @@ export const test = base.extend<Options & Fixtures>({
     }),
 
   guestPage: ({ openPage }, use) =>
-    use(({ code }, options) =>
-      openPage(`/t/${code}`, { hasTouch: true, ...options }),
-    ),
+    use(async ({ code }, options) => {
+      const page = await openPage(`/t/${code}`, { hasTouch: true, ...options });
+      await page.locator('#first-screen').waitFor({ state: 'detached' });
+      return page;
+    }),
 });

@@ -2,7 +2,7 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
-import { run } from '../command';
+import { ROOT, run } from '../command';
 import { filesUnder } from './files';
 import type { Target } from './target';
 
@@ -15,6 +15,18 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
 }
 
+/** The server writes this into a table's page, where it runs ahead of the app. */
+async function bundleFirstScreenScript(outDir: string): Promise<void> {
+  const { build } = await import('esbuild');
+  await build({
+    entryPoints: [join(ROOT, 'app/src/platform/first-screen-script.ts')],
+    outfile: join(outDir, 'first-screen.js'),
+    bundle: true,
+    minify: true,
+    target: 'es2020',
+  });
+}
+
 export const web: Target = {
   name: 'web',
   title: 'the web app (a minute or two the first time)',
@@ -24,6 +36,7 @@ export const web: Target = {
       cwd: 'app',
       env: { NODE_ENV: 'production' },
     });
+    await bundleFirstScreenScript(outDir);
     await rm(join(outDir, 'metadata.json'), { force: true });
     const files = filesUnder(outDir).filter((file) => COMPRESSIBLE.test(file));
     await Promise.all(files.map(precompress));

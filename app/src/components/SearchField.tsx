@@ -27,7 +27,7 @@ interface Props {
 }
 
 export function SearchField({ label, value, onChange, style }: Props) {
-  const { t } = useTexts();
+  const { t, rtl } = useTexts();
   const [typed, setTyped] = useState(value);
   const [reported, setReported] = useState(value);
   const [lastValue, setLastValue] = useState(value);
@@ -68,7 +68,7 @@ export function SearchField({ label, value, onChange, style }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, { writingDirection: rtl ? 'rtl' : 'ltr' }]}
       />
       {typed !== '' && (
         <IconButton

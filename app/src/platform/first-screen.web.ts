@@ -2,7 +2,7 @@ import type { Arrival, EarlyTap, EarlyUse } from './first-screen-types';
 
 declare global {
   interface Window {
-    /** Set by public/first-screen.js, on a table's page only. */
+    /** Set by first-screen-script.ts, on a table's page only. */
     firstScreen?: { taps: EarlyTap[]; arrival?: Promise<Arrival | undefined> };
   }
 }

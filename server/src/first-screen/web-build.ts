@@ -3,7 +3,7 @@ import { join, sep } from 'node:path';
 
 export interface WebBuild {
   page: string;
-  /** The source of app/public/first-screen.js, which stands in until the app has loaded. */
+  /** The app's first-screen-script.ts, built, which stands in until the app has loaded. */
   script: string;
   /** The address of the built file whose name starts with `name`; a hash follows it. */
   urlOf: (name: string, extension: string) => string | undefined;
