@@ -2,7 +2,6 @@ import { expect, jest, test } from '@jest/globals';
 import type { Menu, Session } from '@tableside/core/api';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from './App';
-import { startVisit } from './services/visit';
 import { menuDish, orderItem, restaurant } from './testing/records';
 import { fakeRequests, SilentSocket } from './testing/render';
 
@@ -27,12 +26,13 @@ const menu: Menu = {
   categories: [{ id: 'c1', name: 'Drinks', dishes: [menuDish()] }],
 };
 
-test('the whole app takes a guest from the menu to their order, in the restaurant’s own words', async () => {
+test('the whole app takes a guest from a table’s code to their order, in the restaurant’s own words', async () => {
   jest.useFakeTimers();
   Object.assign(globalThis, { WebSocket: SilentSocket });
   const items = [orderItem()];
   const request = fakeRequests({
     'GET /health': { status: 'ok' },
+    'POST /sessions': { token: 'token', session, restaurant },
     'GET /menu': menu,
     'GET /requests': [],
     'GET /order-items': items,
@@ -45,9 +45,10 @@ test('the whole app takes a guest from the menu to their order, in the restauran
       items,
     },
   });
-  startVisit('ACDEFG', { token: 'token', session, restaurant });
   render(<App />);
 
+  fireEvent.changeText(await screen.findByLabelText('Table code'), 'acd efg');
+  fireEvent.press(screen.getByRole('button', { name: 'See the menu' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Add Tea' }));
   fireEvent.press(await screen.findByRole('tab', { name: 'Cart, 1' }));
   fireEvent.press(

@@ -54,6 +54,8 @@ export async function buildApp(
     loggerInstance: services.log as FastifyBaseLogger,
     // Fastify's own request lines hold the URL, and `/live?token=` is a secret.
     logController: new LogController({ disableRequestLogging: true }),
+    // With no request lines to tie together, a logger per request would be pure cost.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: LIMITS.jsonBytes,
     requestTimeout: 5 * MINUTE_MS,
     trustProxy: services.config.TRUST_PROXY,

@@ -88,13 +88,13 @@ test('taps made offline survive a restart and go before newer ones', async () =>
 test('two tabs that tap while offline keep each other’s taps', async () => {
   const { network, moves, launch } = kitchen({});
   network.error = failure();
-  const tabs = [launch(), launch()];
+  const tabs = Object.entries({ soup: launch(), stew: launch() });
   await settle();
-  for (const [index, id] of ['soup', 'stew'].entries()) {
-    tabs[index].push(tap(id, 'preparing'));
+  for (const [id, tab] of tabs) {
+    tab.push(tap(id, 'preparing'));
     await settle();
+    tab.stop();
   }
-  tabs.forEach((tab) => tab.stop());
 
   network.error = null;
   launch();

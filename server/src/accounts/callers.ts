@@ -100,6 +100,7 @@ export function createCallers(
   const known = new LRUCache<string, Caller>({
     max: 10_000,
     ttl: TRUSTED_FOR_MS,
+    ttlResolution: 1000,
   });
   let accessChanges = 0;
 

@@ -37,6 +37,9 @@ export function prepared<Values extends object, Row>(
     const parameters = names.map((name, index) =>
       name ? values[name] : query.parameters[index],
     );
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    const { sql, query: node, queryId } = query;
+    return (
+      await db.executeQuery<Row>({ sql, query: node, queryId, parameters })
+    ).rows;
   };
 }

@@ -108,7 +108,9 @@ export function createWriter(
 
   return {
     write: (restaurantId, job) =>
-      enqueue(restaurantId, (tx) => job({ ...tx, restaurantId })),
+      enqueue(restaurantId, ({ db, now, emit }) =>
+        job({ db, now, emit, restaurantId }),
+      ),
     writeShared: (job) => enqueue('shared', job),
     drained: () => Promise.all([...lanes.values()].map((lane) => lane.drained)),
   };

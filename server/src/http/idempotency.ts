@@ -37,6 +37,13 @@ const insertAnswer = prepared((db, row: AnswerRow) =>
   db.insertInto('answers').values(row),
 );
 
+const storeAnswer = (
+  tx: Tx,
+  { tokenId, key }: Key,
+  requestHash: string | null,
+  { status, body }: Answer,
+) => insertAnswer(tx.db, { tokenId, key, requestHash, status, body });
+
 /**
  * Does the work once per key, and stores its answer in the same commit. A repeat gets the first
  * answer. An error that is thrown stores nothing, so that request can be tried again.
@@ -64,7 +71,7 @@ export async function answerOnce(
     );
   }
   const answer = await work();
-  await insertAnswer(tx.db, { ...key, requestHash, ...answer });
+  await storeAnswer(tx, key, requestHash, answer);
   return answer;
 }
 
@@ -77,7 +84,7 @@ export async function settleKey(
   const [first] = await findAnswer(tx.db, key);
   if (first) return first;
   const answer = { status: 409, body: JSON.stringify(retire()) };
-  await insertAnswer(tx.db, { ...key, requestHash: null, ...answer });
+  await storeAnswer(tx, key, null, answer);
   return answer;
 }
 

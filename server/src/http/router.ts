@@ -53,6 +53,8 @@ export type Routes = (
   app: FastifyInstance,
 ) => void;
 
+const isId = (param: string): boolean => Id.safeParse(param).success;
+
 const KeyHeader = z.object({ 'idempotency-key': IdempotencyKey });
 
 /** Drops undeclared fields. A mismatch is our fault, so it must not pass for a validation error. */
@@ -67,15 +69,14 @@ export function createRouter(app: FastifyInstance): Router {
   return <R extends Route>(route: R, handler: Handler<R>) => {
     const endpoint: Endpoint = API[route];
     const [method = '', url = ''] = route.split(' ');
+    const hasParams = url.includes(':');
     app.route<{ Params: Record<string, string> }>({
       method,
       url,
       config: { allow: endpoint.allow },
       async handler(request, reply) {
         const { caller, params } = request;
-        if (
-          !Object.values(params).every((param) => Id.safeParse(param).success)
-        )
+        if (hasParams && !Object.values(params).every(isId))
           throw notFound('record');
         const key =
           endpoint.idempotent &&

@@ -76,8 +76,9 @@ export async function loadCatalog(scope: Scope): Promise<Catalog> {
 }
 
 export function momentAt(
-  { timeSlots, restaurant, stock }: Catalog,
+  { timeSlots, restaurant, stock: cachedStock }: Catalog,
   at: number,
+  stock = cachedStock,
 ): ServiceMoment {
   return {
     openSlotIds: new Set(

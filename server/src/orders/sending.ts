@@ -97,10 +97,11 @@ export async function sendOrder(
     tx,
     links.map((link) => link.stockItemId),
   );
-  const { accepted, excluded, stock } = checkCart(input.lines, catalog.dishes, {
-    ...momentAt(catalog, now),
-    stock: stockBefore,
-  });
+  const { accepted, excluded, stock } = checkCart(
+    input.lines,
+    catalog.dishes,
+    momentAt(catalog, now, stockBefore),
+  );
 
   let order: Order | null = null;
   if (accepted.length > 0) {

@@ -63,13 +63,11 @@ export function rowsOf(
   passes: (dish: ListedDish) => boolean,
 ): ListRow[] {
   return sections.flatMap((section): ListRow[] => {
-    const rows = section.dishes
-      .filter(passes)
-      .map((listed): ListRow => ({
-        kind: 'dish',
-        key: listed.dish.id,
-        listed,
-      }));
+    const rows = section.dishes.filter(passes).map((listed): ListRow => ({
+      kind: 'dish',
+      key: listed.dish.id,
+      listed,
+    }));
     return rows.length > 0
       ? [{ kind: 'category', key: section.category.id, section }, ...rows]
       : [];
