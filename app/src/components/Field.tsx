@@ -8,7 +8,9 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
+import { useTexts } from '../locales/texts';
 import { font } from '../platform/fonts';
+import { layout } from './layout';
 import { Text } from './Text';
 import { useSurface } from './Theme';
 
@@ -65,6 +67,7 @@ export function TextBox({
   ...input
 }: TextBoxProps) {
   const surface = useSurface();
+  const { rtl } = useTexts();
   return (
     <Field {...{ label, hint, error, hideLabel, style }}>
       <TextInput
@@ -78,6 +81,7 @@ export function TextBox({
           { backgroundColor: surface.field },
           input.multiline && styles.multiline,
           !!error && fieldStyles.invalid,
+          rtl && layout.rightToLeftInput,
           inputStyle,
         ]}
       />

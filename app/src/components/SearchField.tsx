@@ -13,6 +13,7 @@ import {
 import { useTexts } from '../locales/texts';
 import { font } from '../platform/fonts';
 import { IconButton } from './IconButton';
+import { layout } from './layout';
 import { useSurface } from './Theme';
 
 const DEBOUNCE_MS = 150;
@@ -68,7 +69,7 @@ export function SearchField({ label, value, onChange, style }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, { writingDirection: rtl ? 'rtl' : 'ltr' }]}
+        style={[styles.input, rtl && layout.rightToLeftInput]}
       />
       {typed !== '' && (
         <IconButton

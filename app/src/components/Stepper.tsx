@@ -2,6 +2,7 @@ import { LIMITS } from '@tableside/core/limits';
 import { colors, radius, space } from '@tableside/design';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../locales/texts';
 import { IconButton } from './IconButton';
@@ -15,6 +16,7 @@ interface Props {
   min?: number;
   max?: number;
   disabled?: boolean;
+  moreRef?: Ref<View>;
 }
 
 export function Stepper({
@@ -24,6 +26,7 @@ export function Stepper({
   min = 0,
   max = LIMITS.lineQty,
   disabled,
+  moreRef,
 }: Props) {
   const { t, lang } = useTexts();
   return (
@@ -38,6 +41,7 @@ export function Stepper({
         {value.toLocaleString(lang)}
       </Text>
       <IconButton
+        ref={moreRef}
         icon={Plus}
         label={t('common.more', { name })}
         disabled={disabled || value >= max}

@@ -1,9 +1,10 @@
 import { colors } from '@tableside/design';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Platform,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
@@ -23,6 +24,7 @@ export interface TouchableProps extends Pick<
   disabled?: boolean;
   'aria-pressed'?: boolean;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
   children: ReactNode;
 }
 

@@ -18,6 +18,8 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.sm,
   },
+  /** An input is not mirrored with its surroundings, and an empty one has no letters to go by. */
+  rightToLeftInput: { textAlign: 'right' },
   stack: { gap: space.md },
 });
 

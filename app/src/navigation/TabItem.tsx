@@ -69,9 +69,17 @@ export function BottomTabs({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   bar: { alignItems: 'center', borderTopWidth: 1, borderTopColor: colors.line },
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: 600 },
+  // With large text a tab grows to fit its label, and the bar takes a second row.
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    width: '100%',
+    maxWidth: 600,
+  },
   upright: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '19%',
+    paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.topBar,

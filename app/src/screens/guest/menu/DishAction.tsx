@@ -3,6 +3,7 @@ import { needsChoice } from '@tableside/core/menu-wording';
 import { colors, sizes, space } from '@tableside/design';
 import Ban from 'lucide-react-native/icons/ban';
 import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, CountBadge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -36,6 +37,15 @@ export function DishAction({ dish, compact }: Props) {
   const { name } = dish;
   const choosing = needsChoice(dish);
 
+  // Add and the stepper replace each other, which would drop a keyboard's place in the list.
+  const adder = useRef<View>(null);
+  const pressedHere = useRef(false);
+  const counting = plainLine !== undefined;
+  useEffect(() => {
+    if (pressedHere.current) adder.current?.focus();
+    pressedHere.current = false;
+  }, [counting]);
+
   if (dish.spokenFor)
     return (
       <View style={styles.soldOut}>
@@ -48,17 +58,26 @@ export function DishAction({ dish, compact }: Props) {
         <Stepper
           name={name}
           value={plainLine.qty}
-          onChange={(qty) => void setQty(plainLine.id, qty)}
+          moreRef={adder}
+          onChange={(qty) => {
+            pressedHere.current = qty === 0;
+            void setQty(plainLine.id, qty);
+          }}
         />
       </View>
     );
 
   const label = t(choosing ? 'menu.chooseDish' : 'menu.addDish', { name });
-  const press = () => (choosing ? openDish(dish.id) : void put(dish));
+  function press() {
+    if (choosing) return openDish(dish.id);
+    pressedHere.current = true;
+    void put(dish);
+  }
   return (
     <View>
       {compact ? (
         <IconButton
+          ref={adder}
           icon={Plus}
           label={label}
           fill={colors.brand}
@@ -66,6 +85,7 @@ export function DishAction({ dish, compact }: Props) {
         />
       ) : (
         <Button
+          ref={adder}
           label={t(choosing ? 'menu.choose' : 'menu.add')}
           aria-label={label}
           onPress={press}

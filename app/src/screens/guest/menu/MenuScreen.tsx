@@ -10,6 +10,8 @@ import { MenuBrowser } from './MenuBrowser';
 export function MenuScreen() {
   const window = useWindowDimensions();
   const [size, setSize] = useState<{ width: number; height: number }>(window);
+  // Large text leaves as little room as a small screen does.
+  const scale = Math.max(1, window.fontScale);
   const query = useOrderingMenu();
   useEffect(() => {
     if (query.error) takeFirstScreen();
@@ -26,7 +28,11 @@ export function MenuScreen() {
       <SurfaceContext value="guest">
         <QueryState query={query}>
           {(menu) => (
-            <MenuBrowser menu={menu} width={size.width} height={size.height} />
+            <MenuBrowser
+              menu={menu}
+              width={size.width / scale}
+              height={size.height / scale}
+            />
           )}
         </QueryState>
       </SurfaceContext>

@@ -10,7 +10,20 @@ export type MenuRow = PlacedRow & { sectionId?: string } & (
   );
 
 /** What a row usually measures; the real height replaces it once the row has been drawn. */
-const USUAL_HEIGHTS = { heading: 42, list: 133, textOnly: 93, grid: 250 };
+const USUAL_HEIGHTS = {
+  heading: 42,
+  list: 133,
+  nameOnly: 93,
+  line: 20,
+  grid: 250,
+};
+
+function usualListHeight(dish: MenuDish): number {
+  if (dish.photoUrl) return USUAL_HEIGHTS.list;
+  const hasFacts = dish.avgCookMin || dish.ratingCount || dish.dietTags.length;
+  const lines = [dish.description, hasFacts].filter(Boolean).length;
+  return USUAL_HEIGHTS.nameOnly + lines * USUAL_HEIGHTS.line;
+}
 
 const LEAD: MenuRow = { kind: 'lead', key: 'lead', ids: [], usualHeight: 0 };
 
@@ -33,14 +46,14 @@ export function menuRows(
     for (let start = 0; start < all.length; start += columns) {
       const dishes = all.slice(start, start + columns);
       const ids = dishes.map((dish) => dish.id);
-      const textOnly =
-        view === 'list' &&
-        !dishes.some((dish) => dish.photoUrl ?? dish.description);
       rows.push({
         kind: 'dishes',
         key: `${view}:${ids[0]}`,
         ids,
-        usualHeight: USUAL_HEIGHTS[textOnly ? 'textOnly' : view],
+        usualHeight:
+          view === 'grid'
+            ? USUAL_HEIGHTS.grid
+            : Math.max(...dishes.map(usualListHeight)),
         sectionId,
         dishes,
       });
