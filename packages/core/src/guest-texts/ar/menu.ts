@@ -83,6 +83,7 @@ export const menu: Area<typeof english> = {
   'dish.update': 'تحديث',
   'dish.gone': 'هذا الطبق غير متاح الآن',
   'dish.stars': '%{stars}',
-  'dish.starsCounted': '%{stars} (%{count})',
+  // Figures alone would run left to right; the mark puts the stars first.
+  'dish.starsCounted': '\u200f%{stars} (%{count})',
   'menu.listSeparator': '، ',
 };

@@ -1,0 +1,82 @@
+import { group } from '../server/src/testing/menu';
+import { cutOff, DOUBLED_TEXT, tabTo } from './support/access';
+import { expectText } from './support/cart';
+import {
+  expect,
+  expectAccessible,
+  PHONE,
+  TABLET,
+  test,
+} from './support/fixtures';
+import { addLongMenu, dishList } from './support/guest-menu';
+import { button, fill, press } from './support/steps';
+
+const LAMB = 'Slow-roasted shoulder of lamb with pomegranate molasses';
+
+for (const [name, viewport, css] of [
+  ['on a tablet', TABLET, ''],
+  ['at 320 px', { width: 320, height: 640 }, ''],
+  ['with 200% text', PHONE, DOUBLED_TEXT],
+] as const)
+  test(`Join, the menu and a dish meet WCAG 2.2 AA and fit ${name}`, async ({
+    restaurant,
+    openPage,
+  }) => {
+    const { owner, addDish, addTable } = restaurant;
+    await owner.call('POST /languages', {
+      body: { code: 'es', name: 'Español' },
+    });
+    await addDish('Tea', 300, { dietTags: ['vegan'], avgCookMin: 3 });
+    await addDish(LAMB, 12450, {
+      descriptions: { en: 'For the table, with flatbread and pickles' },
+      allergens: ['gluten', 'sesame'],
+      optionGroups: [
+        group('Side', 1, 1, 'Saffron rice with barberries', 'Salad'),
+      ],
+    });
+    const page = await openPage('/guest/join', { viewport });
+    if (css) await page.addStyleTag({ content: css });
+    const check = (screen: string, ...taps: string[]) =>
+      test.step(screen, async () => {
+        await press(page, ...taps);
+        await expectAccessible(page);
+        expect(await cutOff(page)).toEqual([]);
+      });
+
+    await fill(page, { 'Table code': (await addTable()).code });
+    await check('join');
+    await check('list', 'See the menu', 'Add Tea');
+    await check('grid', 'Show as grid');
+    await check('languages', 'Language: English');
+    await page.getByRole('radio', { name: 'English' }).click();
+    await check('filters', 'Filters', 'Halal');
+    await check('no match', 'Show dishes (0)');
+    await check('dish', 'Clear filters', `Choose ${LAMB}`, 'Add · €124.50');
+  });
+
+test('a long menu is ordered from by keyboard alone', async ({
+  restaurant,
+  guestPage,
+}) => {
+  await restaurant.addDish('Burger', 1000, {
+    optionGroups: [group('Cooking', 1, 1, 'Medium', 'Well done')],
+  });
+  await addLongMenu(restaurant);
+  const page = await guestPage(await restaurant.addTable());
+  await expect(dishList(page)).toBeVisible();
+  const { keyboard } = page;
+
+  await tabTo(page, button(page, 'Choose Burger'));
+  await keyboard.press('Enter');
+  await tabTo(page, page.getByRole('radio', { name: 'Well done' }));
+  await keyboard.press('Space');
+  await tabTo(page, button(page, 'Add · €10.00'));
+  await keyboard.press('Enter');
+  await expectText(page, 'View cart · 1');
+
+  await tabTo(page, button(page, 'Add Starters 8'));
+  await keyboard.press('Enter');
+  await expect(button(page, 'One more Starters 8')).toBeFocused();
+  await keyboard.press('Enter');
+  await expectText(page, 'View cart · 3');
+});
