@@ -10,9 +10,14 @@ import { loadFonts } from './platform/fonts';
 import { keepOfflineCopy } from './platform/offline-copy';
 import { CrashReports } from './screens/sign-in/CrashReports';
 import { ConnectionProvider } from './services/ConnectionProvider';
+import { adoptArrival } from './services/visit';
 import { persistence, store } from './store/app-store';
 
-const started = Promise.allSettled([persistence.reload(), loadFonts()]);
+const started = Promise.allSettled([
+  persistence.reload(),
+  loadFonts(),
+  adoptArrival(),
+]);
 keepOfflineCopy();
 
 export function App() {

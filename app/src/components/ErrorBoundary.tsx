@@ -1,5 +1,6 @@
 import { Component, type ReactNode } from 'react';
 import { observable } from '../live/observable';
+import { takeFirstScreen } from '../platform/first-screen';
 import { Failure } from './States';
 
 /** The latest error that broke a screen, for crash reports to watch. */
@@ -17,6 +18,8 @@ export class ErrorBoundary extends Component<
 
   override componentDidCatch(error: unknown) {
     lastCrash.set(error);
+    // The server's page would cover the explanation.
+    takeFirstScreen();
   }
 
   override render() {

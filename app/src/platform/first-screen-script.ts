@@ -1,6 +1,5 @@
 // Built on its own, and written by the server into a table's page. While the app downloads, it joins
 // the table and notes the guest's taps; first-screen.web.ts takes over from it. Import only types.
-import type { Menu, Reply } from '@tableside/core/api';
 import type { Visit } from '../services/credentials';
 import type { Preferences } from '../store/preferences';
 import type { Arrival } from './first-screen-types';
@@ -10,31 +9,20 @@ const TIMEOUT_MS = 10_000;
 const stored = <T>(name: string): Partial<T> =>
   JSON.parse(localStorage.getItem(`tableside.${name}`) ?? 'null') ?? {};
 
-/** Whatever fails here, the app asks for again, and explains. */
-async function ask<T>(path: string, init: RequestInit): Promise<T | undefined> {
+/** If this fails, the app asks again, and explains. */
+async function join(code: string, lang: string): Promise<Arrival | undefined> {
   try {
-    const signal = AbortSignal.timeout(TIMEOUT_MS);
-    const response = await fetch(path, { ...init, signal });
-    return response.ok ? await response.json() : undefined;
+    const response = await fetch('/sessions', {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ code, lang }),
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    });
+    if (!response.ok) return undefined;
+    return { code, lang, joined: await response.json() };
   } catch {
     return undefined;
   }
-}
-
-async function arrive(
-  code: string,
-  lang: string,
-): Promise<Arrival | undefined> {
-  const joined = await ask<Reply<'POST /sessions'>>('/sessions', {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ code, lang }),
-  });
-  if (!joined) return undefined;
-  const menu = await ask<Menu>(`/menu?lang=${lang}`, {
-    headers: { authorization: `Bearer ${joined.token}` },
-  });
-  return { code, joined, menu };
 }
 
 function noteTaps(screen: HTMLElement): DOMStringMap[] {
@@ -56,18 +44,17 @@ function standIn(screen: HTMLElement, code: string): void {
     stored<Preferences>('preferences');
   // Only the app can tell whether an earlier visit to this table has ended.
   const beenHere = stored<Visit>('visit').code === code;
+  const picksOtherLang = !!lang && lang !== document.documentElement.lang;
   const looksDifferent =
-    (lang && lang !== document.documentElement.lang) ||
-    grid ||
-    diets?.length ||
-    avoidedAllergens?.length;
+    picksOtherLang || grid || diets?.length || avoidedAllergens?.length;
   if (beenHere || looksDifferent) screen.remove();
 
   const wishes = lang ?? navigator.languages.slice(0, 10).join(',');
   Object.assign(window, {
     firstScreen: {
+      picksOtherLang,
       taps: noteTaps(screen),
-      arrival: beenHere ? undefined : arrive(code, wishes),
+      arrival: beenHere ? undefined : join(code, wishes),
     },
   });
 }

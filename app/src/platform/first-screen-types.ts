@@ -3,6 +3,8 @@ import type { Menu, Reply } from '@tableside/core/api';
 /** The table that the page joined while the app was still downloading. */
 export interface Arrival {
   code: string;
+  /** The languages that it asked for. */
+  lang: string;
   joined: Reply<'POST /sessions'>;
   menu?: Menu;
 }

@@ -3,15 +3,23 @@ import type { Arrival, EarlyTap, EarlyUse } from './first-screen-types';
 declare global {
   interface Window {
     /** Set by first-screen-script.ts, on a table's page only. */
-    firstScreen?: { taps: EarlyTap[]; arrival?: Promise<Arrival | undefined> };
+    firstScreen?: {
+      picksOtherLang: boolean;
+      taps: EarlyTap[];
+      arrival?: Promise<Arrival | undefined>;
+    };
   }
 }
 
-/** Given out once: any later join is a new one. */
+/** The table that the page has joined, if any. The app then starts at its menu. */
 export async function takeArrival(): Promise<Arrival | undefined> {
-  const arrival = window.firstScreen?.arrival;
-  delete window.firstScreen?.arrival;
-  return arrival;
+  const arrival = await window.firstScreen?.arrival;
+  if (!arrival) return undefined;
+  history.replaceState(null, '', '/guest/menu');
+  const menu = document.getElementById('first-menu')?.textContent;
+  return menu && !window.firstScreen?.picksOtherLang
+    ? { ...arrival, menu: JSON.parse(menu) }
+    : arrival;
 }
 
 function placeIn(list: HTMLElement | null): EarlyUse['place'] {

@@ -51,18 +51,22 @@ export function seedVisit({ queryClient, sessions }: Connection): void {
   justJoined = undefined;
 }
 
+/** Makes the table that the server's page has joined this device's visit, before anything is drawn. */
+export async function adoptArrival(): Promise<void> {
+  const arrival = await takeArrival();
+  if (!arrival) return;
+  const { code, joined, lang, menu } = arrival;
+  startVisit(code, joined, menu && { lang, menu });
+}
+
 export function useJoinTable() {
   const { request } = useConnection();
   const lang = useWantedLang();
   return useMutation({
-    async mutationFn(code: string) {
-      const early = await takeArrival();
-      if (early?.code !== code)
-        return startVisit(
-          code,
-          await request('POST /sessions', { body: { code, lang } }),
-        );
-      startVisit(code, early.joined, early.menu && { lang, menu: early.menu });
-    },
+    mutationFn: async (code: string) =>
+      startVisit(
+        code,
+        await request('POST /sessions', { body: { code, lang } }),
+      ),
   });
 }

@@ -31,17 +31,17 @@ test("the page holds the first dishes in the guest's language, or else the resta
 
   const arabic = await page('ko-KR, ar-EG;q=0.9, en;q=0.8');
   expect(arabic).toMatch(/<html lang="ar">.*dir="rtl".*>حساء</s);
-  expect(arabic).not.toContain('Soup');
+  expect(arabic).not.toContain('>Soup');
   expect(await page('ko')).toMatch(/<html lang="en">.*>Soup<.*€5\.00/s);
 });
 
-test('only the top of a long menu is written', async () => {
+test('only the top of a long menu is drawn', async () => {
   const { addDish, page } = await startSite();
   for (let number = 1; number <= 13; number++)
     await addDish(`Dish ${number}`, 500);
   const text = await page();
-  expect(text).toContain('Dish 12');
-  expect(text).not.toContain('Dish 13');
+  expect(text).toContain('>Dish 12');
+  expect(text).not.toContain('>Dish 13');
 });
 
 test("the restaurant's own words stay text", async () => {
@@ -52,6 +52,8 @@ test("the restaurant's own words stay text", async () => {
   expect(text.match(/<script>.*?<\/script>/gs)).toEqual([
     '<script>standIn()</script>',
   ]);
+  const [, menu = ''] = /id="first-menu">(.*?)<\/script>/s.exec(text) ?? [];
+  expect(JSON.parse(menu).restaurant.name).toBe(words);
   expect(text).toContain('&#60;script&#62;$&#38;&#60;/script&#62;');
 });
 

@@ -34,6 +34,9 @@ export function tablePage(
     ${isServing && screen(menu, table.label, texts)}
   </div>`;
 
+  // Last in the page, so that it delays nothing. Without a "<", no text in it can end the element.
+  const wholeMenu = JSON.stringify(menu).replaceAll('<', '\\u003c');
+
   // Replaced through functions, so that a "$&" in a dish's name stays text.
   return build.page
     .replace(/(?<=<html lang=")[^"]*/, () => html`${lang}`.markup)
@@ -41,5 +44,10 @@ export function tablePage(
     .replace(
       '<body>',
       () => `<body>${body.markup}<script>${build.script}</script>`,
+    )
+    .replace(
+      '</body>',
+      () =>
+        `<script type="application/json" id="first-menu">${wholeMenu}</script></body>`,
     );
 }
