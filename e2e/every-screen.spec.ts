@@ -1,0 +1,72 @@
+import {
+  expect,
+  expectAccessible,
+  PHONE,
+  TABLET,
+  test,
+} from './support/fixtures';
+import { button, press } from './support/steps';
+
+/** Each staff page, the read that it depends on, and what it says in an empty restaurant. */
+const PAGES = [
+  ['dashboard', '/reports/today', 'Sales today'],
+  ['menu', '/dishes', 'No dishes yet'],
+  ['kitchen', '/order-items', 'Queue clear'],
+  ['service', '/order-items', 'Service'],
+  ['cashier', '/sessions', 'Cashier'],
+  ['floor', '/tables', 'Floor'],
+  ['sold-out', '/dishes', 'Sold out'],
+  ['history', '/order-items', 'History'],
+  ['inventory', '/stock-items', 'Inventory'],
+  ['tables', '/tables', 'No tables yet'],
+  ['languages', '/languages', 'English'],
+  ['staff', '/staff', 'Admin, Manager'],
+  ['settings', '/restaurant', 'Restaurant name'],
+];
+
+for (const [path, read, words] of PAGES) {
+  test(`${path} shows progress, then a failure with a retry, then its content, then that it is offline`, async ({
+    restaurant,
+    staffPage,
+    network,
+  }) => {
+    const wifi = await network();
+    const page = await staffPage(restaurant.owner, {
+      path: '/health',
+      viewport: PHONE,
+      via: wifi,
+    });
+    const isRead = ({ pathname }) => pathname === read;
+    let fail;
+    const failing = new Promise((resolve) => (fail = resolve));
+    await page.route(isRead, (route) =>
+      failing.then(() =>
+        route.fulfill({
+          status: 503,
+          json: { code: 'down', message: 'The database is away.' },
+        }),
+      ),
+    );
+
+    await page.goto(`/app/${path}`);
+    await expect(page.getByRole('banner')).toBeVisible();
+    await expect(page.getByRole('progressbar').first()).toBeVisible();
+    fail();
+    await expect(page.getByText('Live', { exact: true })).toBeVisible();
+    await expect(page.getByText('The database is away.').first()).toBeVisible();
+    await page.unroute(isRead);
+    await press(page.getByRole('alert').first(), 'Try again');
+    await expect(button(page, 'Try again')).toHaveCount(0);
+
+    for (const viewport of [PHONE, TABLET]) {
+      await page.setViewportSize(viewport);
+      await expect(page.getByText(words).first()).toBeVisible();
+      expect(
+        await page.evaluate(() => document.documentElement.scrollWidth),
+      ).toBe(viewport.width);
+      await expectAccessible(page);
+    }
+    wifi.drop();
+    await expect(page.getByText('No connection').first()).toBeVisible();
+  });
+}

@@ -1,0 +1,63 @@
+import { payInCash } from '../server/src/testing/shortcuts';
+import { expect, test } from './support/fixtures';
+import { button, press, tab } from './support/steps';
+
+test('the browser’s Back and a reload on any page keep a guest at their table', async ({
+  restaurant,
+  guestPage,
+}) => {
+  await restaurant.addDish('Soup', 500);
+  const guest = await guestPage(await restaurant.addTable());
+  await expect(guest).toHaveURL(/guest\/menu/);
+  await guest.getByRole('button', { name: /^Soup/ }).click();
+  await expect(guest.getByLabel('Special request')).toBeVisible();
+  await guest.goBack();
+  await guest.getByRole('button', { name: /^Soup/ }).click();
+  await guest.reload();
+  await guest.getByRole('button', { name: /^Add ·/ }).click();
+  await tab(guest, 'Cart');
+  await guest.reload();
+  await guest.getByRole('button', { name: /^Send to kitchen/ }).click();
+  await expect(guest.getByText('1 × Soup')).toBeVisible();
+  await guest.reload();
+  await expect(guest.getByText('1 × Soup')).toBeVisible();
+  expect(await restaurant.owner.call('GET /sessions')).toMatchObject([
+    { phones: [expect.anything()] },
+  ]);
+});
+
+test('scanning another table’s code orders for that table', async ({
+  restaurant,
+  guestPage,
+}) => {
+  await restaurant.addDish('Soup', 500);
+  const [first, second] = [
+    await restaurant.addTable('1'),
+    await restaurant.addTable('2'),
+  ];
+  const guest = await guestPage(first);
+  await expect(guest).toHaveURL(/guest\/menu/);
+  await guest.goto(`/t/${second.code}`);
+  await press(guest, 'Add Soup');
+  await guest.getByRole('button', { name: /^View cart/ }).click();
+  await guest.getByRole('button', { name: /^Send to kitchen/ }).click();
+  await expect(guest.getByText('1 × Soup')).toBeVisible();
+  expect(await restaurant.owner.call('GET /order-items')).toMatchObject([
+    { tableLabel: '2' },
+  ]);
+});
+
+test('a guest who arrives before a paid table is closed can join once it is', async ({
+  restaurant,
+  guestPage,
+}) => {
+  await restaurant.addDish('Soup', 500);
+  const { table, session } = await restaurant.seatGuest();
+  await payInCash(restaurant.owner, session.id);
+  const guest = await guestPage(table);
+  await expect(guest.getByRole('alert')).toContainText(/paid/);
+  await restaurant.owner.call('POST /sessions/:id/close', { params: session });
+  await guest.reload();
+  await expect(button(guest, 'Add Soup')).toBeVisible();
+  await expect(guest).toHaveURL(/guest\/menu/);
+});
