@@ -24,6 +24,8 @@ for (const [where, secure] of [
     await fill(owner, { 'Restaurant name': 'Olive Yard', 'Tax %': '8,5' });
     await owner.getByRole('button', { name: /^Currency/ }).click();
     await fill(owner, { Search: 'euro' });
+    // The list narrows after a pause, and a row must not move under the click.
+    await expect(owner.getByRole('radio', { name: /^AED/ })).toHaveCount(0);
     await owner.getByRole('radio', { name: 'EUR · Euro' }).click();
     await press(owner, 'Create restaurant', 'Add table');
     await fill(owner, { Label: '7' });
