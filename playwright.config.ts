@@ -3,6 +3,8 @@ import { launchOptions, PHONE } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  // e2e/faults holds Vitest files.
+  testMatch: '*.spec.ts',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),

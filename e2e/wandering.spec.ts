@@ -27,7 +27,7 @@ test('the browser’s Back and a reload on any page keep a guest at their table'
   ]);
 });
 
-test('scanning another table’s code orders for that table', async ({
+test('scanning another table’s code orders for that table, and the first cart is still there on return', async ({
   restaurant,
   guestPage,
 }) => {
@@ -38,14 +38,22 @@ test('scanning another table’s code orders for that table', async ({
   ];
   const guest = await guestPage(first);
   await expect(guest).toHaveURL(/guest\/menu/);
+  await press(guest, 'Add Soup');
+  await expect(guest.getByRole('tab', { name: 'Cart, 1' })).toBeVisible();
   await guest.goto(`/t/${second.code}`);
+  await expect(guest).toHaveURL(/guest\/menu/);
   await press(guest, 'Add Soup');
   await guest.getByRole('button', { name: /^View cart/ }).click();
   await guest.getByRole('button', { name: /^Send to kitchen/ }).click();
   await expect(guest.getByText('1 × Soup')).toBeVisible();
   expect(await restaurant.owner.call('GET /order-items')).toMatchObject([
-    { tableLabel: '2' },
+    { tableLabel: '2', qty: 1 },
   ]);
+
+  await press(guest, 'Join another table');
+  await guest.getByLabel('Table code').fill(first.code);
+  await press(guest, 'See the menu');
+  await expect(guest.getByRole('tab', { name: 'Cart, 1' })).toBeVisible();
 });
 
 test('a guest who arrives before a paid table is closed can join once it is', async ({

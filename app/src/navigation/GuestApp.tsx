@@ -69,11 +69,11 @@ function GuestOrdering({ visit }: { visit: Visit }) {
 
   useStayLive(!expired);
   useGuestAccount();
-  useEffect(
-    () =>
-      void dispatch(carts.actions.pruned({ prefix: 'guest:', keep: [cartId] })),
-    [dispatch, cartId],
-  );
+  // Not on joining: a guest who scanned the wrong table finds their cart again on coming back.
+  useEffect(() => {
+    if (status === 'closed')
+      dispatch(carts.actions.pruned({ prefix: 'guest:', keep: [cartId] }));
+  }, [dispatch, cartId, status]);
 
   const target = useMemo((): OrderingTarget => {
     const openTab = (screen: keyof GuestTabParams) => () =>

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useLeaveWarning } from '../../platform/leave-warning';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Notice } from '../Notice';
@@ -29,6 +30,7 @@ export function FormDialog<Values extends FieldValues, Output>({
 }: Props<Values, Output>) {
   const [asking, setAsking] = useState(false);
   const { isDirty } = form.formState;
+  useLeaveWarning(isDirty);
   const { submit, busy, failure } = useSubmit(form, async (values) => {
     await onSave(values);
     onClose();

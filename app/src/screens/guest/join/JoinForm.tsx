@@ -7,16 +7,13 @@ import { TextBox } from '../../../components/Field';
 import { layout } from '../../../components/layout';
 import { Page } from '../../../components/Page';
 import { Text } from '../../../components/Text';
-import { useErrorText } from '../../../locales/error-text';
 import { useTexts } from '../../../locales/texts';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { font } from '../../../platform/fonts';
-import { ApiError, hasCode } from '../../../services/api-error';
 import { useVisit } from '../../../services/credentials';
 import type { useJoinTable } from '../../../services/visit';
+import { useJoinErrorText } from './join-error';
 import { ScanPanel } from './ScanPanel';
-
-const CONFLICT = 409;
 
 export function JoinForm({
   joining,
@@ -24,7 +21,7 @@ export function JoinForm({
   joining: ReturnType<typeof useJoinTable>;
 }) {
   const { t } = useTexts();
-  const errorText = useErrorText();
+  const errorText = useJoinErrorText();
   const navigation = useAppNavigation();
   const visit = useVisit();
   const [typed, setTyped] = useState(joining.variables ?? '');
@@ -40,12 +37,7 @@ export function JoinForm({
   function problem(): string | undefined {
     const { error } = joining;
     if (malformed) return t('join.codeLength', { count: TABLE_CODE_LENGTH });
-    if (!error) return undefined;
-    if (error instanceof ApiError && error.status === CONFLICT)
-      return t('join.tableBusy');
-    return hasCode(error, 'unknown_table_code')
-      ? t('join.unknownCode')
-      : errorText(error);
+    return error ? errorText(error) : undefined;
   }
 
   return (

@@ -9,6 +9,7 @@ import { Page } from '../../../components/Page';
 import { Empty, QueryState } from '../../../components/States';
 import { useLiveStatus } from '../../../live/hooks';
 import { useTexts } from '../../../locales/texts';
+import { useAppNavigation } from '../../../navigation/hooks';
 import { useOrdering } from '../../../ordering/ordering-context';
 import { useOrderItems } from '../../../services/reads';
 import { GuestSignIn } from '../../sign-in/GuestSignIn';
@@ -27,6 +28,7 @@ function byOrder(items: OrderItem[]): [string, OrderItem[]][] {
 export function TableScreen() {
   const { t } = useTexts();
   const { tableLabel, openMenu } = useOrdering();
+  const navigation = useAppNavigation();
   const items = useOrderItems('mine');
   const offline = useLiveStatus() === 'offline';
   const isName = tableName(tableLabel) === tableLabel;
@@ -67,6 +69,11 @@ export function TableScreen() {
       </QueryState>
       <RatingAnswers />
       <GuestSignIn />
+      <Button
+        look="plain"
+        label={t('ended.otherTable')}
+        onPress={() => navigation.navigate('Join')}
+      />
     </Page>
   );
 }

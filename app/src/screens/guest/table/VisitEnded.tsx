@@ -5,7 +5,6 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { Empty } from '../../../components/States';
-import { useErrorText } from '../../../locales/error-text';
 import { useTexts } from '../../../locales/texts';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useCart } from '../../../ordering/use-cart';
@@ -13,13 +12,14 @@ import type { Visit } from '../../../services/credentials';
 import { useOrderItems, useRestaurant } from '../../../services/reads';
 import { useJoinTable } from '../../../services/visit';
 import { BillButton } from '../bill/BillButton';
+import { useJoinErrorText } from '../join/join-error';
 import { RatingAnswers } from '../rating/RatingAnswers';
 import { RateButton } from './RateButton';
 
 /** Stands in for the whole guest app. The table may have a new party, so joining again takes a tap. */
 export function VisitEnded({ visit }: { visit: Visit }) {
   const { t } = useTexts();
-  const errorText = useErrorText();
+  const errorText = useJoinErrorText();
   const navigation = useAppNavigation();
   const join = useJoinTable();
   const hasUnsent = useCart((cart) => cart.lines.length > 0 && !cart.pending);
