@@ -144,6 +144,7 @@ function GuestTabBar({ state, navigation }: BottomTabBarProps) {
   const count = useCart((cart) => countOf(cart.lines));
   const tab = (name: keyof GuestTabParams) => ({
     selected: state.routes[state.index]?.name === name,
+    among: state.routes.length,
     onPress: () => navigation.navigate(name),
   });
   return (

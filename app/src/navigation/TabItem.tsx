@@ -15,6 +15,8 @@ interface Props {
   count?: number;
   /** The icon beside the label, as in the sidebar, instead of above it. */
   sideways?: boolean;
+  /** How many tabs share the bottom bar. */
+  among?: number;
 }
 
 export function TabItem({
@@ -24,6 +26,7 @@ export function TabItem({
   onPress,
   count = 0,
   sideways,
+  among = 5,
 }: Props) {
   const color = selected ? colors.deepGreen : colors.secondaryOnPanel;
   return (
@@ -35,7 +38,7 @@ export function TabItem({
       style={
         sideways
           ? [styles.sideways, selected && styles.selected]
-          : styles.upright
+          : [styles.upright, { minWidth: `${99.9 / among}%` }]
       }
     >
       <Icon
@@ -78,7 +81,6 @@ const styles = StyleSheet.create({
   },
   upright: {
     flexGrow: 1,
-    minWidth: '19%',
     paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',
