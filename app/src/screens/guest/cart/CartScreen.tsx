@@ -22,7 +22,7 @@ import {
   SentNotice,
   useOrderingStop,
 } from './notices';
-import { useCheckedLines } from './use-checked-lines';
+import { orderableOf, useCheckedLines } from './use-checked-lines';
 
 /** The next screen has Call waiter and Request bill where Send is, and a double tap must not hit them. */
 const DOUBLE_TAP_MS = 500;
@@ -37,9 +37,7 @@ export function CartScreen() {
   const allergies = useAllergies();
   const stop = useOrderingStop();
   const checked = useCheckedLines();
-  const orderable = checked
-    .filter(({ problem }) => !problem)
-    .map(({ line }) => line);
+  const orderable = orderableOf(checked);
   const totalMinor = subtotalOf(orderable);
   const unconfirmed = locked && !sending;
 

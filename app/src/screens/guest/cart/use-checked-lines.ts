@@ -33,3 +33,7 @@ export function useCheckedLines(): CheckedLine[] {
     };
   });
 }
+
+/** The lines that can be sent as they are. */
+export const orderableOf = (checked: CheckedLine[]) =>
+  checked.filter(({ problem }) => !problem).map(({ line }) => line);

@@ -7,21 +7,19 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useTexts } from '../../../locales/texts';
 import { countOf } from '../../../ordering/cart-lines';
-import { lineProblem } from '../../../ordering/line-problem';
 import { useOrdering } from '../../../ordering/ordering-context';
-import { useCart } from '../../../ordering/use-cart';
 import { useMoney } from '../../../services/formats';
+import { orderableOf, useCheckedLines } from '../cart/use-checked-lines';
 
 export function CartBar() {
   const { t, lang } = useTexts();
-  const { dishes, openCart } = useOrdering();
+  const { openCart } = useOrdering();
   const money = useMoney();
-  const lines = useCart((cart) => cart.lines);
-  if (lines.length === 0) return null;
+  const checked = useCheckedLines();
+  if (checked.length === 0) return null;
 
-  const changed = lines.some((line) =>
-    lineProblem(line, dishes.get(line.dishId)),
-  );
+  const orderable = orderableOf(checked);
+  const changed = orderable.length < checked.length;
   return (
     <Touchable onPress={openCart} style={styles.bar}>
       {changed && (
@@ -29,7 +27,8 @@ export function CartBar() {
       )}
       <View style={layout.fill}>
         <Text weight="semibold" color={colors.white}>
-          {t('menu.viewCart')} · {countOf(lines).toLocaleString(lang)}
+          {t('menu.viewCart')} ·{' '}
+          {countOf(checked.map(({ line }) => line)).toLocaleString(lang)}
         </Text>
         {changed && (
           <Text variant="caption" role="alert" color={tones.warning.edge}>
@@ -38,7 +37,7 @@ export function CartBar() {
         )}
       </View>
       <Text weight="semibold" color={colors.white}>
-        {money(subtotalOf(lines))}
+        {money(subtotalOf(orderable))}
       </Text>
     </Touchable>
   );
