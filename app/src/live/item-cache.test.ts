@@ -1,6 +1,7 @@
 import type { OrderItem } from '@tableside/core/api';
+import { QueryObserver } from '@tanstack/react-query';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import type { Request } from '../services/client';
 import { createQueryClient } from '../services/query-client';
 import { orderItem } from '../testing/records';
@@ -28,7 +29,7 @@ function start() {
     board: () => queryClient.getQueryData(query.queryKey),
     /** Starts a fetch, and gives the function that answers it. */
     fetch() {
-      const done = queryClient.fetchQuery({ ...query, staleTime: 0 });
+      const done = queryClient.fetchQuery(query);
       return (items: OrderItem[]) => (answer(items), done);
     },
   };
@@ -48,6 +49,21 @@ test('a late reply does not bring back an item that left while the socket was do
   await fetch()([]);
   accept(at(2));
   expect(board()).toEqual([]);
+});
+
+test('a list that missed changes while out of sight is fetched when shown, although a frame has touched it since', async () => {
+  const queryClient = createQueryClient();
+  const request = async () => [at(1, 0), at(0, 1)];
+  const { query, accept } = createItemCache(queryClient, request as Request);
+  queryClient.setQueryData(query('mine').queryKey, [at(0, 0)]);
+  await queryClient.invalidateQueries();
+  accept(at(0, 1));
+
+  const screen = new QueryObserver(queryClient, query('mine'));
+  onTestFinished(screen.subscribe(() => {}));
+  await vi.waitFor(() =>
+    expect(screen.getCurrentResult().data).toEqual([at(1, 0), at(0, 1)]),
+  );
 });
 
 test('in whatever order revisions arrive, the board ends with the newest of each', async () => {

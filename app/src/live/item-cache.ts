@@ -53,6 +53,8 @@ export function createItemCache(queryClient: QueryClient, request: Request) {
     const queryKey: ItemKey = [...keys.orderItems, view];
     return queryOptions({
       queryKey,
+      // `accept` makes a list look fresh, even one that missed changes while no screen showed it.
+      staleTime: 0,
       queryFn: async ({ signal }): Promise<OrderItem[]> => {
         const before = queryClient.getQueryData<OrderItem[]>(queryKey) ?? [];
         const { answer, meanwhile } = await ledger.during(() =>
