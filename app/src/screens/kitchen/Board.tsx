@@ -44,7 +44,6 @@ export function Board({ items, current }: Props) {
   // As the dialog closes, the second half of a double tap would land on the board.
   return (
     <Place at={String(!opened)}>
-      {' '}
       {wide ? (
         <View style={styles.columns}>
           {QUEUE_STATUSES.map((column) => (
@@ -67,7 +66,7 @@ export function Board({ items, current }: Props) {
       )}
       {opened && (
         <TicketDialog ticket={opened} onClose={() => setOpened(undefined)} />
-      )}{' '}
+      )}
     </Place>
   );
 }
