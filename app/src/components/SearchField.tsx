@@ -14,9 +14,8 @@ import { useTexts } from '../locales/texts';
 import { font } from '../platform/fonts';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
+import { SEARCH_DEBOUNCE_MS } from './search-debounce';
 import { useSurface } from './Theme';
-
-const DEBOUNCE_MS = 150;
 
 interface Props {
   label: string;
@@ -43,7 +42,7 @@ export function SearchField({ label, value, onChange, style }: Props) {
       debounce((text: string) => {
         setReported(text);
         onChange(text);
-      }, DEBOUNCE_MS),
+      }, SEARCH_DEBOUNCE_MS),
     [onChange],
   );
   useEffect(() => report.flush, [report]);
