@@ -25,10 +25,10 @@ export interface MenuText {
 /** Each `rewrite…` function shows a record's texts to this, and builds the record from what it returns. */
 export type Rewrite = (text: MenuText) => Texts;
 
-const mapValues = <A, B>(
+export const mapTranslated = <A, B>(
   map: Translated<A>,
   change: (value: A, lang: string) => B,
-) =>
+): Record<string, B> =>
   Object.fromEntries(
     Object.entries(map).map(([lang, value]) => [lang, change(value, lang)]),
   );
@@ -74,13 +74,13 @@ export function rewriteDish(dish: Dish, rewrite: Rewrite): Dish {
     id,
     texts: dish.descriptions,
   });
-  const lists = mapValues(dish.ingredients, ingredientsText);
+  const lists = mapTranslated(dish.ingredients, ingredientsText);
   const rewritten = rewrite({ kind: 'ingredients', id, texts: lists });
   return {
     ...dish,
     names,
     descriptions,
-    ingredients: mapValues(
+    ingredients: mapTranslated(
       rewritten,
       (text, lang) =>
         (text === lists[lang] && dish.ingredients[lang]) ||

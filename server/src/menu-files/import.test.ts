@@ -162,12 +162,12 @@ test('a row never takes over a dish that it only resembles', async () => {
   );
   const { body } = await sendFile(
     owner,
-    'category,name,name_zh,price\nSides,Large rice,米饭,3\n,Mango,,9',
+    'category,name,name_zh,price\n,Mango,,9\nSides,Large rice,米饭,3',
   );
   expect(body).toMatchObject({
     created: 1,
     updated: 0,
-    problems: [{ row: 3, message: expect.stringContaining('Several dishes') }],
+    problems: [{ row: 2, message: expect.stringContaining('Several dishes') }],
   });
 });
 

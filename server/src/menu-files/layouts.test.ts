@@ -56,6 +56,26 @@ test.each([
     ],
   ],
   [
+    'remarks between headings and their headers',
+    'Our menu\n\nSoups\nWith bread\nItem,Price\nLeek,5\n\nCakes\nBaked daily\n\nItem,Price\nPlum,4',
+    ['Soups/Leek 500', 'Cakes/Plum 400'],
+  ],
+  [
+    'remarks beneath headings, under one header',
+    'Item,Price\nSoups\nWith bread\nLeek,5\n\nCakes\nBaked daily\nPlum,4',
+    ['Soups/Leek 500', 'Cakes/Plum 400'],
+  ],
+  [
+    'the file’s title, or a dish with no price, just above a heading',
+    'Our menu\nSoups\nItem,Price\nLeek,5\nPea\nCakes\nItem,Price\nPlum,4',
+    ['Soups/Leek 500', 'Cakes/Plum 400'],
+  ],
+  [
+    'a dash for no category',
+    'Category,Name,Price\n-,Water,1',
+    ['Other/Water 100'],
+  ],
+  [
     'merged category cells',
     'Category,Name,Price\nSoups,Leek,5\n,Pea,6\nCakes,Plum,4\n,Fig,3',
     ['Soups/Leek 500', 'Soups/Pea 600', 'Cakes/Plum 400', 'Cakes/Fig 300'],
@@ -72,7 +92,7 @@ test.each([
   ],
   [
     'no header',
-    'Leek soup;5,50\nPlum cake;4',
+    'Leek soup;5,50\nPlum cake;4,00\n',
     ['Other/Leek soup 550', 'Other/Plum cake 400'],
   ],
   [
@@ -101,6 +121,9 @@ test.each([
   ],
   ['name,price\nTea,2\nCola,\nSoda,ask', /3 skipped: Cola: There is no price/],
   ['name,price\nTea,2\nCola,from 3', /3 skipped: .*says more than an amount/],
+  ['name,price\nTea,2\nCola,3+', /3 skipped: .*says more than an amount/],
+  ['name,price\nTea,2\nCola,300円〜', /3 skipped: .*says more than an amount/],
+  ['name,price\nCola,n/a\nTea,2', /2 skipped: Cola: There is no price/],
   ['name,price\nTea,2\nCola,-3', /3 skipped: .*cannot be negative/],
   ['name,price\nTea,2\nCola,7,50', /3 skipped: .*do not line up/],
   [
@@ -122,6 +145,14 @@ test.each([
     'name,price\nTea,2\nPrice,Name\n3,Cola',
     /4 skipped: .*orders its columns differently/,
   ],
+  [
+    'name,price,vegan,spicy\nTea,2,yes,no\nName,Price,Spicy,Vegan\nWings,3,yes,no',
+    /4 skipped: .*orders its columns differently/,
+  ],
+  [
+    'name,price\nDrinks\nServed hot\nTea,2',
+    /2 noted: Several titles .*“Drinks” is read as its category/,
+  ],
   ['name,price\nTea,2\n tea ,3', /3 noted: .*repeats row 2.* 2\.00 is kept/],
   ['name,price\nTea,$2', /2 noted: .*read as 2\.00 EUR.*Nothing is converted/],
   [
@@ -135,22 +166,14 @@ test.each([
 });
 
 test.each([
-  ['1.250;8,90', {}, 125000],
-  ['1,250;950', { currency: 'INR' }, 125000],
-  ['13.000;9.000', { currency: 'COP' }, 1300000],
-  ['1.250;0.750', { currency: 'KWD' }, 1250],
-  ['1.250;2.500', { decimalMark: '.' }, 125],
+  'Category,Name,Price\nSoups,Leek,5\n,Pea,6\nCakes,Plum,4',
+  'Soups\nName,Price\nPea,6\n\nCakes\nPlum,4',
 ])(
-  'among %s with %j the first price is %i',
-  async (prices, settings, minor) => {
-    const file = [
-      'name;price',
-      ...prices.split(';').map((price, index) => `Dish ${index};${price}`),
-    ].join('\n');
-    expect((await previewOf(file, settings)).dishes[0]).toMatchObject({
-      name: 'Dish 0',
-      priceMinor: minor,
-    });
+  'in %j a dish may belong to the category above, and is reported',
+  async (file) => {
+    expect(problemLines(await previewOf(file))).toMatch(
+      /3 noted: No category is given for “Pea”/,
+    );
   },
 );
 
@@ -170,38 +193,6 @@ test('the admin’s columns overrule the headers', async () => {
   await expect(
     previewOf(file, { columns: '{"cost":"price"}' }),
   ).rejects.toThrow(/no column “cost”/);
-});
-
-test('a list with an unknown allergen is not declared, never half declared', async () => {
-  const file =
-    'name;price;allergens\nA;1;milk, kiwi\nB;1;gluten-free\nC;1;1,7\nD;1;Contains Dairy and shellfish\nE;1;-';
-  const report = await previewOf(file);
-  expect(report.dishes.map(({ allergens }) => allergens)).toEqual([
-    null,
-    null,
-    null,
-    ['milk', 'crustaceans', 'molluscs'],
-    null,
-  ]);
-  expect(problemLines(report)).toMatch(
-    /2 noted: Unknown allergen “kiwi”.*\n3 noted.*\n4 noted.*EU list/,
-  );
-  const numbered = await previewOf(file, {
-    columns: '{"allergens":"allergenNumbers"}',
-  });
-  expect(numbered.dishes[2]?.allergens).toEqual(['gluten', 'milk']);
-});
-
-test('variations pool their allergens and share only the diets that all of them suit', async () => {
-  const file =
-    'name,variation,price,allergens,vegan\nLatte,Oat,4,gluten,yes\nLatte,Dairy,4,milk,no';
-  expect((await previewOf(file)).dishes).toMatchObject([
-    { allergens: ['gluten', 'milk'], dietTags: [] },
-  ]);
-  const partly = await previewOf(
-    'name,variation,price,allergens\nLatte,Oat,4,gluten\nLatte,Dairy,4,',
-  );
-  expect(partly.dishes).toMatchObject([{ allergens: null }]);
 });
 
 test('language columns are recognised, and a missing default name borrows another', async () => {

@@ -1,6 +1,7 @@
 import { distinct, type Dish } from '@tableside/core/api';
 import type { Allergen } from '@tableside/core/diet';
-import type { Texts, Translated } from '@tableside/core/translation';
+import { mapTranslated } from '@tableside/core/menu-texts';
+import type { Texts } from '@tableside/core/translation';
 import { joinList } from '../cell-lists';
 import { hoursText, slotLabels } from '../slot-text';
 import type { StoredMenu } from '../stored-menu';
@@ -15,11 +16,6 @@ const allergenCell = (list: Allergen[] | null) =>
 const perLanguage = (header: string, texts: Texts): Entry =>
   Object.fromEntries(
     Object.entries(texts).map(([lang, text]) => [`${header}_${lang}`, text]),
-  );
-
-const joined = (lists: Translated<string[]>): Texts =>
-  Object.fromEntries(
-    Object.entries(lists).map(([lang, list]) => [lang, joinList(list)]),
   );
 
 const entry = (
@@ -43,7 +39,7 @@ function dishEntries(
       category,
       price: { minor: dish.priceMinor },
       ...perLanguage('description', dish.descriptions),
-      ...perLanguage('ingredients', joined(dish.ingredients)),
+      ...perLanguage('ingredients', mapTranslated(dish.ingredients, joinList)),
       available: yesNo(dish.available),
       allergens: allergenCell(dish.allergens),
       diet: joinList(dish.dietTags),

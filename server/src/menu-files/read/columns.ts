@@ -11,7 +11,7 @@ import type { StoredMenu } from '../stored-menu';
 import { isFilled, looksLikeAmount, type Cell } from './cell';
 import { readHeader, type HeaderMeaning } from './header';
 import { languageOfScript } from './header-language';
-import { readFlag, saysNothing } from './value-words';
+import { readFlag, readOnSale, saysNothing } from './value-words';
 
 export interface Column extends ColumnUse {
   index: number;
@@ -24,6 +24,15 @@ export interface Column extends ColumnUse {
   /** Whether the admin set its use. */
   chosen: boolean;
 }
+
+export const columnsOf = (
+  columns: Column[],
+  ...fields: ColumnField[]
+): Column[] => columns.filter(({ field }) => fields.includes(field));
+
+/** Whether Export wrote the sheet. */
+export const isExport = (columns: Column[]): boolean =>
+  columns.some(({ field }) => field === 'rowType');
 
 const FLAGS: ColumnField[] = [
   'available',
@@ -42,7 +51,12 @@ const shareOf = (
 /** Whether the cells bear the header out: a "Category" of ids, or a "Status" of dates, does not. */
 function suits(column: Column, field: ColumnField): boolean {
   if (FLAGS.includes(field))
-    return shareOf(column, (value) => readFlag(value) === undefined) <= 0.5;
+    return (
+      shareOf(
+        column,
+        (value) => (readFlag(value) ?? readOnSale(value)) === undefined,
+      ) <= 0.5
+    );
   if (field === 'size') return shareOf(column, looksLikeAmount) >= 0.5;
   if (field === 'name' || field === 'category')
     return shareOf(column, (value) => /^\d+$/.test(value)) < 0.6;
@@ -61,7 +75,7 @@ function describeColumns(
   const headers = Array.from({ length: width }, (_, index) =>
     String(header[index] ?? ''),
   );
-  const isExport = headers.some(
+  const exported = headers.some(
     (text) => readHeader(text)?.field === 'rowType',
   );
   return headers.map((text, index) => ({
@@ -79,7 +93,7 @@ function describeColumns(
       ),
     meaning: readHeader(
       text,
-      (code) => isExport || (languages.includes(code) && code !== 'id'),
+      (code) => exported || (languages.includes(code) && code !== 'id'),
     ),
     field: 'ignore',
     chosen: false,
@@ -99,9 +113,7 @@ function languageOf(
   columns: Column[],
   defaultLang: string,
 ): string | undefined {
-  const taken = columns
-    .filter((other) => other.field === field)
-    .map(({ lang }) => lang);
+  const taken = columnsOf(columns, field).map(({ lang }) => lang);
   const bareName = columns.find(
     (other) => other.field === 'name' && !other.meaning?.lang && !other.chosen,
   );
@@ -139,7 +151,7 @@ function applyHeaders(
   languages: string[],
   defaultLang: string,
 ): void {
-  const isExport = columns.some(({ meaning }) => meaning?.field === 'rowType');
+  const exported = columns.some(({ meaning }) => meaning?.field === 'rowType');
   // Filled columns go first, then those that state their language, then the surest.
   const order = ({ values, meaning }: Column) =>
     (values.length > 0 ? 0 : 2e6) +
@@ -150,7 +162,7 @@ function applyHeaders(
     if (
       column.chosen ||
       !meaning ||
-      !(isExport || suits(column, meaning.field))
+      !(exported || suits(column, meaning.field))
     )
       continue;
     const { field, lang: stated } = meaning;
@@ -163,7 +175,7 @@ function applyHeaders(
     // `name_pt` fills the pt-BR that the restaurant has.
     const offered =
       stated &&
-      !isExport &&
+      !exported &&
       !languages.includes(stated) &&
       languages.find((code) => code.startsWith(`${stated}-`));
     const lang = isTranslated(field)

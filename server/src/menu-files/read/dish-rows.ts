@@ -75,11 +75,11 @@ function keptOffers(
 }
 
 /** The file's own title for a dish's variations, or "Size" in each of its languages. */
-function variationsTitle(row: Row, lang: string, defaultLang: string): Texts {
+function variationsTitle(row: Row, defaultLang: string): Texts {
   const titles = distinct(
     row.columns('variationGroup').map((column) => row.textAt(column)),
   ).filter(Boolean);
-  if (titles.length > 0) return { [lang]: titles.join(' / ') };
+  if (titles.length > 0) return { [row.lang]: titles.join(' / ') };
   const translations = Object.keys(row.texts('name')).map(
     (code) => [code, sizeTitle(code) ?? ''] as const,
   );
@@ -108,13 +108,12 @@ function toDraft(
 
   // A dish hidden whole keeps its choices on sale, so that one switch brings it back.
   const isHidden = offers.every(({ available }) => available === false);
-  const lang = first.columns('name')[0]?.lang ?? defaultLang;
   const choices = offers.flatMap(({ label, priceMinor, available }) =>
     priceMinor === undefined
       ? []
       : [
           {
-            names: { [lang]: label || PLAIN_SIZE },
+            names: { [first.lang]: label || PLAIN_SIZE },
             priceMinor,
             available: isHidden ? undefined : available,
           },
@@ -136,7 +135,7 @@ function toDraft(
     },
     groups: [],
     variations: offers.some(({ label }) => label)
-      ? { names: variationsTitle(first, lang, defaultLang), choices }
+      ? { names: variationsTitle(first, defaultLang), choices }
       : undefined,
   };
 }

@@ -8,7 +8,6 @@ import {
 } from '../drafts';
 import { quoted, RowError, type Problems } from '../problems';
 import { parseHours } from '../slot-text';
-import { isFilled } from './cell';
 import {
   readAllergens,
   readAvailable,
@@ -119,7 +118,7 @@ export function readExportedRows(
       }),
   };
 
-  for (const row of rows.filter(({ cells }) => cells.some(isFilled))) {
+  for (const row of rows) {
     const type = row.text('rowType')?.toLowerCase() || 'dish';
     const isOption = type === 'group' || type === 'choice';
     if (!isOption) dish = undefined;

@@ -2,11 +2,19 @@ import { distinct } from '@tableside/core/api';
 import { ALLERGENS, DIET_TAGS, type Allergen } from '@tableside/core/diet';
 import { parseIngredients } from '@tableside/core/ingredient-list';
 import { COLUMN_FIELDS, type ColumnField } from '@tableside/core/menu-columns';
+import { mapTranslated } from '@tableside/core/menu-texts';
 import { splitList } from '../cell-lists';
 import type { DishFacts } from '../drafts';
 import { listed, quoted, type Problems } from '../problems';
+import type { Column } from './columns';
 import type { Row } from './row';
-import { readAllergen, readDiet, readFlag, saysNothing } from './value-words';
+import {
+  readAllergen,
+  readDiet,
+  readFlag,
+  readOnSale,
+  saysNothing,
+} from './value-words';
 
 /** Tags are also parted by slashes, brackets and "and", which ingredients are not. */
 const splitTags = (text: string): string[] =>
@@ -69,6 +77,10 @@ function readDietTags(row: Row, problems: Problems): DishFacts['diet'] {
   return diet;
 }
 
+/** "Vegan" under a "Vegan" header means yes. */
+const flagUnder = (column: Column | undefined, text: string) =>
+  text.toLowerCase() === column?.header.toLowerCase() || readFlag(text);
+
 export function readYesNo(
   row: Row,
   field: ColumnField,
@@ -76,7 +88,7 @@ export function readYesNo(
 ): boolean | undefined {
   const text = row.text(field) ?? '';
   if (saysNothing(text)) return undefined;
-  const flag = readFlag(text);
+  const flag = flagUnder(row.columns(field)[0], text);
   if (flag === undefined)
     problems.note(
       row.place,
@@ -90,23 +102,19 @@ export function readAvailable(
   row: Row,
   problems: Problems,
 ): boolean | undefined {
-  const votes = [...row.columns('available'), ...row.columns('hidden')].flatMap(
-    (column) => {
-      const text = row.textAt(column);
-      if (saysNothing(text)) return [];
-      // "Sold out" under a "Sold out" header means yes, though the words alone mean "not available".
-      const flag =
-        text.toLowerCase() === column.header.toLowerCase()
-          ? true
-          : readFlag(text);
-      if (flag === undefined)
-        problems.note(
-          row.place,
-          `${quoted(text)} under ${quoted(column.key)} is neither yes nor no, so this comes in as unavailable.`,
-        );
-      return [flag === (column.field === 'available')];
-    },
-  );
+  const votes = row.columns('available', 'hidden').flatMap((column) => {
+    const text = row.textAt(column);
+    if (saysNothing(text)) return [];
+    const onSale = readOnSale(text);
+    if (onSale !== undefined) return [onSale];
+    const flag = flagUnder(column, text);
+    if (flag === undefined)
+      problems.note(
+        row.place,
+        `${quoted(text)} under ${quoted(column.key)} is neither yes nor no, so this comes in as unavailable.`,
+      );
+    return [flag === (column.field === 'available')];
+  });
   return votes.length > 0 ? votes.every(Boolean) : undefined;
 }
 
@@ -132,11 +140,9 @@ export function readFacts(row: Row, problems: Problems): DishFacts {
   const slots = row.text('timeSlots');
   return {
     descriptions: row.texts('description'),
-    ingredients: Object.fromEntries(
-      Object.entries(row.texts('ingredients')).map(([lang, text]) => [
-        lang,
-        row.exact ? splitList(text) : parseIngredients(text),
-      ]),
+    ingredients: mapTranslated(
+      row.texts('ingredients'),
+      row.exact ? splitList : parseIngredients,
     ),
     available: readAvailable(row, problems),
     allergens: readAllergens(row, problems),

@@ -44,7 +44,7 @@ export function columnNotes(all: Column[], defaultLang: string): string[] {
     sizes.length > 0 &&
       `${keysOf(sizes)}: read as the prices of sizes, of which a guest chooses one.`,
     unusedNames.length > 0 &&
-      `${keysOf(unusedNames)}: not imported. If these are names, choose their language.`,
+      `${keysOf(unusedNames)}: not imported. If these are translations, choose their language. If this is a second table, move it beneath the first.`,
     allergens.length > 0 &&
       `${keysOf(allergens)}: not imported. Allergens are read from one column that lists them.`,
     misfits.length > 0 &&

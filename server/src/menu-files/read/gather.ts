@@ -1,3 +1,4 @@
+import { mapTranslated } from '@tableside/core/menu-texts';
 import type { Texts } from '@tableside/core/translation';
 import {
   firstName,
@@ -26,12 +27,7 @@ export interface Gathered {
 }
 
 export const oneLine = (names: Texts): Texts =>
-  Object.fromEntries(
-    Object.entries(names).map(([lang, name]) => [
-      lang,
-      name.replace(/\s*\n\s*/g, ' '),
-    ]),
-  );
+  mapTranslated(names, (name) => name.replace(/\s*\n\s*/g, ' '));
 
 export function gather(
   sections: SectionRow[],

@@ -3,13 +3,17 @@ import {
   type ColumnField,
   type ColumnUse,
 } from '@tableside/core/menu-columns';
-import { isFilled, looksLikeAmount, type Cell } from './cell';
+import type { Cell } from './cell';
 import { languageIn } from './header-language';
 import { HEADER_WORDS, NOT_A_SALE_PRICE, SIZE_WORDS } from './header-words';
 import { phrases, wordsOf } from './words';
 
-export const ROWS_SEARCHED_FOR_HEADER = 30;
 const LONGEST_HEADER = 80;
+
+export const PRICE_FIELDS = ['price', 'priceCents', 'size'] as const;
+
+export const holdsPrices = (field: ColumnField | undefined): boolean =>
+  PRICE_FIELDS.some((each) => each === field);
 
 export interface HeaderMeaning extends ColumnUse {
   /** The lower, the surer. */
@@ -92,53 +96,6 @@ export function readHeader(
   // "Available for sale [Main Street]", "Option 1 value"
   const bare = meaningOf(wordsOf(spaced.replace(/[([].*[)\]]|\d/g, ' ')));
   return bare ? { ...bare, rank: bare.rank + UNSURE } : priced;
-}
-
-export interface Header {
-  /** -1 for a sheet that starts straight with its dishes. */
-  index: number;
-  /** How many different fields it names. */
-  known: number;
-}
-
-function countKnown(row: Cell[]): number {
-  const fields = row.flatMap((cell): ColumnField[] => {
-    const field = readHeader(cell)?.field;
-    return field ? [field] : [];
-  });
-  const isDish = row.some((cell) => looksLikeAmount(cell) && !readHeader(cell));
-  return row.filter(isFilled).length < 2 || (isDish && fields.length < 3)
-    ? 0
-    : new Set(fields).size;
-}
-
-/** The row that names the most fields, which passes over titles. */
-export function findHeader(rows: Cell[][]): Header {
-  const counts = rows.slice(0, ROWS_SEARCHED_FOR_HEADER).map(countKnown);
-  const known = Math.max(0, ...counts);
-  // A later section may have a fuller header than the first; dishes between the two tell.
-  const firstDish = rows.findIndex(
-    (row, index) =>
-      !counts[index] &&
-      counts.slice(0, index).some((count) => count > 1) &&
-      row.some(looksLikeAmount),
-  );
-  const candidates = firstDish < 0 ? counts : counts.slice(0, firstDish);
-  if (known > 0)
-    return { index: candidates.indexOf(Math.max(...candidates)), known };
-  // In words that we do not know, it is the fullest row above the first amounts.
-  const start = rows.findIndex(
-    (row) => row.filter(isFilled).length > 1 && row.some(looksLikeAmount),
-  );
-  const widths = rows
-    .slice(0, start < 0 ? 1 : start)
-    .map((row) => row.filter(isFilled).length);
-  return {
-    index: widths.lastIndexOf(
-      Math.max(2, ...widths.slice(-ROWS_SEARCHED_FOR_HEADER)),
-    ),
-    known,
-  };
 }
 
 const sizeHeaders =

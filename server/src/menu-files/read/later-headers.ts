@@ -1,14 +1,13 @@
 import { isFilled, looksLikeAmount, type Cell } from './cell';
-import { readHeader } from './header';
+import { holdsPrices, PRICE_FIELDS, readHeader } from './header';
 import type { Row } from './row';
 
-export const PRICES = ['price', 'priceCents', 'size'] as const;
-
 /** Whether a row among the dishes is a header again, as hand-kept sheets have for each section. */
-export function isHeader({ cells, columns }: Row, first: Cell[]): boolean {
+export function isHeader(row: Row, first: Cell[]): boolean {
+  const { cells } = row;
   const filled = cells.filter(isFilled);
   if (filled.length < 2) return false;
-  const keyColumns = (['name', ...PRICES] as const).flatMap(columns);
+  const keyColumns = row.columns('name', ...PRICE_FIELDS);
   if (
     first.length > 0 &&
     keyColumns.every(({ index }) => cells[index] === first[index])
@@ -27,17 +26,19 @@ export function isHeader({ cells, columns }: Row, first: Cell[]): boolean {
   );
 }
 
-/** Whether a later header puts something else where the first had names or prices. */
-export function movesColumns({ cells, columns }: Row): boolean {
-  const priced = PRICES.flatMap(columns).map(({ index }) => index);
-  return cells.some((cell, index) => {
+/** Whether a later header gives a column another use than the first did. A section may name its own sizes. */
+export function movesColumns(header: Row): boolean {
+  return header.cells.some((cell, index) => {
     const field = readHeader(cell)?.field;
-    if (field === 'name')
-      return !columns('name').some((column) => column.index === index);
+    const column = header.columnAt(index);
+    if (!field || field === column?.meaning?.field) return false;
+    if (field === 'name') return column?.field !== 'name';
+    // Above the names stands the section's title, which may be any word.
+    if (!column || column.field === 'ignore' || column.field === 'name')
+      return false;
     return (
-      field !== undefined &&
-      priced.includes(index) &&
-      !PRICES.some((price) => price === field)
+      field !== column.field &&
+      !(holdsPrices(field) && holdsPrices(column.field))
     );
   });
 }

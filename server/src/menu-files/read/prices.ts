@@ -8,7 +8,7 @@ import {
   type DecimalMark,
 } from '@tableside/core/typed-amount';
 import { quoted, RowError, type Problems } from '../problems';
-import type { Column } from './columns';
+import { columnsOf, type Column } from './columns';
 import type { Row } from './row';
 import { phraseOf, phrases } from './words';
 
@@ -31,7 +31,15 @@ const ADVICE: Partial<Record<AmountProblem, string>> = {
     'It is ambiguous: the separator could mark thousands or decimals. Choose the file’s decimal mark.',
 };
 
+/** "5+" and "500円〜" mean "from". */
+const OPEN_ENDED = /[~〜～<>≈]|\p{Nd}.*\+/u;
+
 const opposite = (mark: string): DecimalMark => (mark === ',' ? '.' : ',');
+
+const saysMore = (text: string) =>
+  new RowError(
+    `The price ${quoted(text)} says more than an amount. Leave only the amount.`,
+  );
 
 const wordsBeside = (text: string): string =>
   phraseOf(text.replace(/\p{Nd}/gu, ''));
@@ -63,9 +71,9 @@ export class Prices {
     problems: Problems,
     chosenMark?: DecimalMark,
   ) {
-    const values = columns
-      .filter(({ field }) => field === 'price' || field === 'size')
-      .flatMap((column) => column.values);
+    const values = columnsOf(columns, 'price', 'size').flatMap(
+      (column) => column.values,
+    );
     this.restaurant = restaurant;
     this.problems = problems;
     this.chosenMark = chosenMark;
@@ -117,6 +125,7 @@ export class Prices {
   private checkWords(row: Row, text: string, minor: number): void {
     const sign = /\p{Sc}/u.exec(text.normalize('NFKC'))?.[0] ?? '';
     const words = wordsBeside(text);
+    if (OPEN_ENDED.test(text)) throw saysMore(text);
     if (this.noted.has(sign + words)) return;
     const { currency, currencyDigits: digits } = this.restaurant;
     const code = words.toUpperCase();
@@ -126,9 +135,7 @@ export class Prices {
       words !== this.usualWords &&
       currencyDigits(code) === undefined
     )
-      throw new RowError(
-        `The price ${quoted(text)} says more than an amount. Leave only the amount.`,
-      );
+      throw saysMore(text);
     this.noted.add(sign + words);
     if (!isKnown || (sign && !signOf(currency)?.includes(sign)))
       this.problems.note(

@@ -15,16 +15,16 @@ import {
   type Problems,
 } from '../problems';
 import type { StoredMenu } from '../stored-menu';
-import { assignColumns, type Column } from './columns';
+import { assignColumns, columnsOf, isExport, type Column } from './columns';
 import { readDishRows } from './dish-rows';
 import { readExportedRows } from './exported-rows';
 import { columnNotes, noteOddPrices } from './file-notes';
 import { languageChoices } from './header-language';
 import { Prices } from './prices';
-import { byField, Row } from './row';
+import { rowsOf } from './row';
 import { readSections } from './sections';
 import { readSheets } from './sheets';
-import { pickTables, placeOf, type Table } from './tables';
+import { pickTables, type Table } from './tables';
 
 export interface Reading {
   draft: MenuDraft;
@@ -78,25 +78,19 @@ function readDraft(
   restaurant: Restaurant,
   problems: Problems,
 ): MenuDraft {
-  const tables = assigned.map(({ table, columns }) => ({
-    table,
-    columns: byField(columns),
-  }));
-  if (tables.every(({ columns }) => columns('rowType').length > 0)) {
-    const rows = tables.flatMap(({ table, columns }) =>
-      table.rows.map(
-        (cells, index) => new Row(placeOf(table, index), cells, columns),
-      ),
+  if (assigned.every(({ columns }) => isExport(columns))) {
+    const rows = assigned.flatMap(({ table, columns }) =>
+      rowsOf(table.rows, table.place, columns),
     );
     return readExportedRows(rows, prices, restaurant.defaultLang, problems);
   }
-  const sections = tables.flatMap(({ table, columns }) => {
-    if (columns('rowType').length > 0)
+  const sections = assigned.flatMap(({ table, columns }) => {
+    if (isExport(columns))
       problems.skip(
         headerPlace(table),
         'An exported sheet is imported by itself. Choose it.',
       );
-    else if (columns('name').length > 0)
+    else if (columnsOf(columns, 'name').length > 0)
       return readSections(table, columns, problems);
     else
       problems.skip(

@@ -49,10 +49,9 @@ function assertAligned({ row, header }: SectionRow, priced: Column[]): void {
   const spills =
     header.length > 0 && row.cells.findLastIndex(isFilled) >= header.length;
   const splits = priced.some(({ index }) => {
-    const inText = [
-      ...row.columns('description'),
-      ...row.columns('category'),
-    ].some((column) => column.index === index + 1);
+    const inText = row
+      .columns('description', 'category')
+      .some((column) => column.index === index + 1);
     const [price, next] = row.cells.slice(index);
     return (
       (inText || !header[index + 1]) &&
@@ -72,16 +71,13 @@ function assertAligned({ row, header }: SectionRow, priced: Column[]): void {
 export function readOffers(section: SectionRow, prices: Prices): Offer[] {
   const { row, header } = section;
   const sizes = sizesOf(section);
-  const plain = [...row.columns('price'), ...row.columns('priceCents')].slice(
-    0,
-    1,
-  );
+  const plain = row.columns('price', 'priceCents').slice(0, 1);
   const priced = distinct([...plain, ...sizes]);
   assertAligned(section, priced);
   // Square spells a variation out both whole ("Small, Red") and by option.
   const parts = distinct(
     row.columns('variation').map((column) => row.textAt(column)),
-  ).filter((text) => !saysNothing(text));
+  ).filter(Boolean);
   const variation = parts.filter(
     (part) =>
       !parts.some(

@@ -2,33 +2,44 @@ import type { ColumnField } from '@tableside/core/menu-columns';
 import type { Texts } from '@tableside/core/translation';
 import { quoted, RowError, type Place } from '../problems';
 import { isFilled, type Cell } from './cell';
-import type { Column } from './columns';
+import { columnsOf, isExport, type Column } from './columns';
+import { holdsPrices } from './header';
+import { saysNothing } from './value-words';
 
 /** Replacement marks, control codes, UTF-8 or another script read as Latin-1, and the "???" that saving in a narrow encoding leaves. */
 const GARBLED =
   /[\ufffd\u0080-\u009f]|[ÂÃ][\u00a1-\u00bf]|â€|[À-ÿ]{5}|(?:[ÐÑØÙ][\u00a1-\u00bf]){2}|(?:^|\s)\?{2,}/;
 
-export type ColumnsByField = (field: ColumnField) => Column[];
-
-export function byField(columns: Column[]): ColumnsByField {
-  const found = new Map<ColumnField, Column[]>();
-  for (const column of columns)
-    found.set(column.field, [...(found.get(column.field) ?? []), column]);
-  return (field) => found.get(field) ?? [];
-}
-
 export class Row {
   readonly place: Place;
   readonly cells: Cell[];
-  readonly columns: ColumnsByField;
   /** In an exported sheet text is taken exactly, and an emptied cell clears what is stored. */
   readonly exact: boolean;
+  private readonly allColumns: Column[];
 
-  constructor(place: Place, cells: Cell[], columns: ColumnsByField) {
+  constructor(place: Place, cells: Cell[], columns: Column[]) {
     this.place = place;
-    this.cells = cells;
-    this.columns = columns;
-    this.exact = columns('rowType').length > 0;
+    this.allColumns = columns;
+    this.exact = isExport(columns);
+    // A dash for a price is kept, since it tells a dish from a heading.
+    const isKept = (cell: Cell, index: number) =>
+      this.exact ||
+      holdsPrices(columns[index]?.field) ||
+      !saysNothing(String(cell));
+    this.cells = cells.map((cell, index) => (isKept(cell, index) ? cell : ''));
+  }
+
+  columns(...fields: ColumnField[]): Column[] {
+    return columnsOf(this.allColumns, ...fields);
+  }
+
+  columnAt(index: number): Column | undefined {
+    return this.allColumns[index];
+  }
+
+  /** The language of the leading name column, and so of any text that states none. */
+  get lang(): string {
+    return this.columns('name')[0]?.lang ?? '';
   }
 
   textAt({ index }: Column): string {
@@ -57,17 +68,15 @@ export class Row {
   }
 
   has(...fields: ColumnField[]): boolean {
-    return fields.some((field) =>
-      this.columns(field).some(({ index }) => isFilled(this.cells[index])),
+    return this.columns(...fields).some(({ index }) =>
+      isFilled(this.cells[index]),
     );
   }
 
   assertReadable(): void {
-    const ignored = this.columns('ignore');
     const garbled = this.cells.find(
       (cell, index) =>
-        GARBLED.test(String(cell)) &&
-        !ignored.some((column) => column.index === index),
+        GARBLED.test(String(cell)) && this.columnAt(index)?.field !== 'ignore',
     );
     if (garbled !== undefined)
       throw new RowError(
@@ -75,3 +84,16 @@ export class Row {
       );
   }
 }
+
+/** The rows that hold anything, numbered on from the place above them. */
+export const rowsOf = (
+  rows: Cell[][],
+  above: Place,
+  columns: Column[],
+): Row[] =>
+  rows
+    .map(
+      (cells, index) =>
+        new Row({ ...above, row: above.row + index + 1 }, cells, columns),
+    )
+    .filter(({ cells }) => cells.some(isFilled));

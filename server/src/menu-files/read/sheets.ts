@@ -4,13 +4,18 @@ import Papa from 'papaparse';
 import { unguarded } from '../formula-guard';
 import { invalid, tooLarge } from '../../http/api-error';
 import { isFilled, type Cell, type Sheet } from './cell';
-import { findHeader, ROWS_SEARCHED_FOR_HEADER } from './header';
+import {
+  findHeader,
+  looksLikeDish,
+  ROWS_SEARCHED_FOR_HEADER,
+} from './find-header';
 import { isWorkbook, readWorkbook } from './workbook';
 
 const MOST_ROWS = 60_000;
 const MOST_COLUMNS = 300;
 const LINE_FEED = 0x0a;
-const SEPARATORS = [',', ';', '\t', '|'];
+/** The comma comes last, since it also splits "7,50". */
+const SEPARATORS = ['\t', ';', '|', ','];
 
 function assertFewRows(count: number): void {
   if (count > MOST_ROWS)
@@ -19,18 +24,18 @@ function assertFewRows(count: number): void {
     );
 }
 
-/** The separator that brings out a menu's header. Counting separators is misled by titles and by "7,50". */
+/** The separator that brings out a menu's header, or else its dishes. Counting separators is misled by titles and by "7,50". */
 function separatorOf(text: string): string | undefined {
-  const [best] = SEPARATORS.map((delimiter) => ({
-    delimiter,
-    known: findHeader(
-      Papa.parse<string[]>(text, {
-        delimiter,
-        preview: ROWS_SEARCHED_FOR_HEADER,
-      }).data,
-    ).known,
-  })).sort((a, b) => b.known - a.known);
-  return best?.known ? best.delimiter : undefined;
+  const readings = SEPARATORS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(text, {
+      delimiter,
+      preview: ROWS_SEARCHED_FOR_HEADER,
+    });
+    const dishes = data.filter(looksLikeDish).length;
+    return { delimiter, known: findHeader(data).known, dishes };
+  });
+  return readings.sort((a, b) => b.known - a.known || b.dishes - a.dishes)[0]
+    ?.delimiter;
 }
 
 function readText(bytes: Buffer, encoding: string): Cell[][] {

@@ -1,8 +1,8 @@
 import { invalid } from '../../http/api-error';
 import { listed, quoted, type Place } from '../problems';
 import type { Cell, Sheet } from './cell';
-import { findHeader, readHeader } from './header';
-import { PRICES } from './later-headers';
+import { findHeader } from './find-header';
+import { holdsPrices, readHeader } from './header';
 
 /** A sheet, split at its header. */
 export interface Table {
@@ -15,9 +15,7 @@ export interface Table {
 }
 
 const hasPrices = (header: Cell[]): boolean =>
-  header.some((cell) =>
-    PRICES.some((field) => field === readHeader(cell)?.field),
-  );
+  header.some((cell) => holdsPrices(readHeader(cell)?.field));
 
 /** The chosen sheet, or else every one whose header has prices, or else the one most like a menu. */
 export function pickTables(sheets: Sheet[], chosen?: string): Table[] {
@@ -51,8 +49,3 @@ export function pickTables(sheets: Sheet[], chosen?: string): Table[] {
     }),
   );
 }
-
-export const placeOf = ({ place }: Table, index: number): Place => ({
-  ...place,
-  row: place.row + index + 1,
-});

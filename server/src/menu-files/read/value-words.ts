@@ -4,11 +4,11 @@ import { lookupIn, phraseOf } from './words';
 const yesOrNo = lookupIn([
   [
     true,
-    'yes, y, true, 1, x, on, sí, oui, vrai, ja, wahr, sim, vero, verdadero, verdadeiro, waar, ano, pravda, tak, prawda, evet, да, истина, نعم, はい, 是, 예, available, visible, active, enabled, in stock, disponible, متوفر',
+    'yes, y, true, 1, x, on, sí, oui, vrai, ja, wahr, sim, vero, verdadero, verdadeiro, waar, ano, pravda, tak, prawda, evet, да, истина, نعم, はい, 是, 예',
   ],
   [
     false,
-    'no, n, false, 0, off, non, faux, nein, falsch, não, falso, nee, onwaar, ne, nepravda, nie, fałsz, hayır, нет, ложь, لا, いいえ, 否, 아니오, unavailable, not available, hidden, inactive, disabled, sold out, out of stock, agotado, épuisé, ausverkauft',
+    'no, n, false, 0, off, non, faux, nein, falsch, não, falso, nee, onwaar, ne, nepravda, nie, fałsz, hayır, нет, ложь, لا, いいえ, 否, 아니오',
   ],
 ]);
 
@@ -16,6 +16,18 @@ export function readFlag(text: string): boolean | undefined {
   if (/^[✓✔✅☑○◯]/u.test(text)) return true;
   return /^[✗✘❌×]/u.test(text) ? false : yesOrNo(text);
 }
+
+/** Words that mean the same under "Available" as under "Sold out". */
+export const readOnSale = lookupIn([
+  [
+    true,
+    'available, visible, active, enabled, published, in stock, disponible, متوفر',
+  ],
+  [
+    false,
+    'unavailable, not available, hidden, inactive, disabled, draft, archived, sold out, out of stock, agotado, épuisé, ausverkauft',
+  ],
+]);
 
 /** A dash or "n/a" says no more than an empty cell. */
 export const saysNothing = (text: string): boolean =>

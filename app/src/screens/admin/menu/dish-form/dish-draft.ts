@@ -10,6 +10,7 @@ import {
   ingredientsText,
   parseIngredients,
 } from '@tableside/core/ingredient-list';
+import { mapTranslated } from '@tableside/core/menu-texts';
 import type { Texts } from '@tableside/core/translation';
 
 /** The `categoryId` of a dish whose category is created with it. */
@@ -96,24 +97,16 @@ export function copiedGroup(group: OptionGroup, langs: Langs): GroupDraft {
   };
 }
 
-const ingredientsDraft = (lists: Dish['ingredients'], langs: Langs) =>
-  inEvery(
-    langs,
-    Object.fromEntries(
-      Object.entries(lists).map(([lang, list]) => [
-        lang,
-        ingredientsText(list),
-      ]),
-    ),
-  );
-
 export function toDraft(dish: Partial<Dish>, langs: Langs): DishDraft {
   return {
     categoryId: dish.categoryId ?? NEW_CATEGORY,
     newCategory: '',
     names: inEvery(langs, dish.names),
     descriptions: inEvery(langs, dish.descriptions),
-    ingredients: ingredientsDraft(dish.ingredients ?? {}, langs),
+    ingredients: inEvery(
+      langs,
+      mapTranslated(dish.ingredients ?? {}, ingredientsText),
+    ),
     priceMinor: dish.priceMinor ?? null,
     photoUrl: dish.photoUrl ?? null,
     avgCookMin: dish.avgCookMin ?? null,
@@ -134,12 +127,7 @@ export function toInput({ newCategory: _, ...draft }: DishDraft) {
   return {
     ...draft,
     priceMinor: draft.priceMinor ?? NaN,
-    ingredients: Object.fromEntries(
-      Object.entries(draft.ingredients).map(([lang, text]) => [
-        lang,
-        parseIngredients(text),
-      ]),
-    ),
+    ingredients: mapTranslated(draft.ingredients, parseIngredients),
     optionGroups: draft.optionGroups.map((group) => ({
       ...group,
       min: group.min ?? 0,
