@@ -1,68 +1,24 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { exportJWK, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
+import { generateKeyPair, UnsecuredJWT } from 'jose';
 import { expect, onTestFinished, test } from 'vitest';
+import {
+  accessToken,
+  GOOGLE_CLAIMS,
+  idToken,
+  PROVIDER_SETTINGS,
+  startProviders,
+} from '../testing/providers';
 import { openRestaurant } from '../testing/restaurant';
 import { startServer } from '../testing/test-server';
 
-const [keys, strangersKeys] = await Promise.all([
-  generateKeyPair('RS256'),
-  generateKeyPair('RS256'),
-]);
-const inAnHour = Math.floor(Date.now() / 1000) + 3600;
-const CLAIMS = {
-  iss: 'https://accounts.google.com',
-  aud: 'web-id',
-  sub: '1001',
-  exp: inAnHour,
-  email: 'sam@gmail.com',
-  email_verified: true,
-};
-const INSPECTION = {
-  app_id: '77',
-  type: 'USER',
-  is_valid: true,
-  expires_at: inAnHour,
-  user_id: '1001',
-};
-const SETTINGS = {
-  GOOGLE_WEB_CLIENT_ID: 'web-id',
-  GOOGLE_IOS_CLIENT_ID: 'ios-id',
-  FACEBOOK_APP_ID: '77',
-  FACEBOOK_APP_SECRET: 'secret',
-};
-
-const idToken = (claims = {}, key = keys.privateKey) =>
-  new SignJWT({ ...CLAIMS, ...claims })
-    .setProtectedHeader({ alg: 'RS256', kid: 'k1' })
-    .sign(key);
-/** The stand-in's Facebook tokens spell out what it is to say of them. */
-const accessToken = (data = {}) => JSON.stringify({ ...INSPECTION, ...data });
+const strangersKeys = await generateKeyPair('RS256');
+const anHourAgo = Math.floor(Date.now() / 1000) - 3600;
 
 async function withProviders(env = {}) {
-  const jwks = {
-    keys: [{ ...(await exportJWK(keys.publicKey)), kid: 'k1', alg: 'RS256' }],
-  };
-  const provider = createServer((request, response) => {
-    const { pathname, searchParams } = new URL(request.url, 'http://provider');
-    if (pathname === '/certs') return response.end(JSON.stringify(jwks));
-    const token = searchParams.get('input_token');
-    const known =
-      searchParams.get('access_token') === '77|secret' && token.startsWith('{');
-    response
-      .writeHead(known ? 200 : 400)
-      .end(
-        known
-          ? `{"data":${token}}`
-          : '{"error":{"type":"OAuthException","code":190}}',
-      );
-  });
-  await once(provider.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void provider.close());
-  const url = `http://127.0.0.1:${provider.address().port}`;
+  const provider = await startProviders();
+  onTestFinished(provider.close);
   const server = await startServer(
-    { ...SETTINGS, LOG_LEVEL: 'silent', ...env },
-    { providers: { googleKeysUrl: `${url}/certs`, facebookGraphUrl: url } },
+    { ...PROVIDER_SETTINGS, LOG_LEVEL: 'silent', ...env },
+    { providers: provider.addresses },
   );
   const signIn = async (name, token) =>
     server.anyone.attempt('POST /auth/social', {
@@ -78,9 +34,13 @@ test.each([
     'from another issuer',
     () => idToken({ iss: 'https://accounts.example.com' }),
   ],
-  ['google', 'that has expired', () => idToken({ exp: inAnHour - 7200 })],
+  ['google', 'that has expired', () => idToken({ exp: anHourAgo })],
   ['google', 'with no expiry', () => idToken({ exp: undefined })],
-  ['google', 'that is unsigned', () => new UnsecuredJWT(CLAIMS).encode()],
+  [
+    'google',
+    'that is unsigned',
+    () => new UnsecuredJWT(GOOGLE_CLAIMS).encode(),
+  ],
   [
     'google',
     'signed with another key',
@@ -91,7 +51,7 @@ test.each([
   [
     'facebook',
     'that has expired',
-    () => accessToken({ expires_at: inAnHour - 7200 }),
+    () => accessToken({ expires_at: anHourAgo }),
   ],
   ['facebook', 'that was withdrawn', () => accessToken({ is_valid: false })],
   ['facebook', 'of a page', () => accessToken({ type: 'PAGE' })],
