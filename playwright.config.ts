@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions, PHONE } from './e2e/support/chromium';
+import { launchOptions } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -13,10 +13,7 @@ export default defineConfig({
   workers: process.env.CI ? 2 : 1,
   use: {
     launchOptions,
-    viewport: PHONE,
-    locale: 'en-GB',
-    timezoneId: 'UTC',
-    serviceWorkers: 'block',
+
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

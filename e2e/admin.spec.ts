@@ -124,9 +124,8 @@ test('settings are saved, and a guest’s cart follows them', async ({
   guestPage,
 }) => {
   await restaurant.addDish('Soup', 500);
-  const guest = await guestPage(await restaurant.addTable());
-  await press(guest, 'Add Soup');
-  await guest.getByRole('button', { name: /^View cart/ }).click();
+  const guest = await guestPage();
+  await press(guest, 'Add Soup', /^View cart/);
   const admin = await staffPage(restaurant.owner, { path: '/app/settings' });
   await fill(admin, { 'Time zone': 'Paris', 'Tax %': '5,5' });
   await admin.getByRole('switch', { name: 'Menu prices include tax' }).click();

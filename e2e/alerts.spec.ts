@@ -1,8 +1,7 @@
 import { order } from '../server/src/testing/restaurant';
 import { countChimes, expectLive, tickets } from './support/board';
-import { expectText } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button } from './support/steps';
+import { button, expectText, press } from './support/steps';
 
 test('an alert shows once to someone with two roles, leads to its screen, and stays read', async ({
   restaurant,
@@ -18,19 +17,18 @@ test('an alert shows once to someone with two roles, leads to its screen, and st
   await expectText(waiter, 'Waiter called: Table T1');
   await guest.call('POST /requests', { body: { type: 'bill' } });
 
-  await button(waiter, 'Alerts, 2 unread').click();
+  await press(waiter, 'Alerts, 2 unread');
   await expectAccessible(waiter);
   await waiter
     .getByRole('dialog')
     .getByRole('button', { name: /^Waiter called/ })
     .click();
   await expect(waiter).toHaveURL(/\/app\/service$/);
-  await button(waiter, 'Alerts, 1 unread').click();
-  await button(waiter, 'Mark all read').click();
+  await press(waiter, 'Alerts, 1 unread', 'Mark all read');
   await expect(waiter.getByText('Unread')).toHaveCount(0);
 
   await waiter.reload();
-  await button(waiter, 'Alerts').click();
+  await press(waiter, 'Alerts');
   await expect(waiter.getByRole('dialog')).toContainText('Bill requested');
   await expect(waiter.getByText('Unread')).toHaveCount(0);
   await expect(button(colleague, 'Alerts, 2 unread')).toBeVisible();
@@ -77,7 +75,7 @@ test('without permission to notify, a banner says so and alerts still arrive', a
   await guest.call('POST /requests', { body: { type: 'callWaiter' } });
   await expectText(waiter, 'Waiter called: Table T1');
   expect(await chimes()).toBe(1);
-  await button(waiter, 'Not now').click();
+  await press(waiter, 'Not now');
   await expect(waiter.getByText('Notifications are off')).toHaveCount(0);
 });
 

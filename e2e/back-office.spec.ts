@@ -1,6 +1,6 @@
 import { order } from '../server/src/testing/restaurant';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button } from './support/steps';
+import { press } from './support/steps';
 
 async function soupOnLeeks(restaurant) {
   const leeks = await restaurant.owner.call('POST /stock-items', {
@@ -21,24 +21,24 @@ test('neither a count nor a rename undoes a serving made meanwhile', async ({
     restaurant.advance((await order(guest, soup)).items[0], 'served');
   const office = await staffPage('backoffice');
 
-  await button(office, 'Edit Leeks').click();
+  await press(office, 'Edit Leeks');
   await serve();
   await office.getByLabel('Name').fill('Baby leeks');
-  await button(office, 'Save').click();
+  await press(office, 'Save');
   await expect(office.getByTestId('stock-item')).toHaveText(
     /Baby leeks4.75 kg in stock/,
   );
 
-  await button(office, 'Edit Baby leeks').click();
+  await press(office, 'Edit Baby leeks');
   await office.getByLabel('In stock').fill('1,2');
   await serve();
-  await button(office, 'Save').click();
+  await press(office, 'Save');
   await expect(
     office.getByText('went from 4.75 to 4.5 kg while you were counting'),
   ).toBeVisible();
   await expectAccessible(office);
   await office.getByLabel('In stock').fill('0,95');
-  await button(office, 'Save').click();
+  await press(office, 'Save');
   await expect(office.getByTestId('stock-item')).toHaveText(
     /0.95 kg in stock.*Low/,
   );
@@ -48,14 +48,13 @@ test('neither a count nor a rename undoes a serving made meanwhile', async ({
 test('a purchase explains each missing value, and adds stock once when its reply is lost', async ({
   restaurant,
   staffPage,
-  network,
+  wifi,
 }) => {
   await soupOnLeeks(restaurant);
-  const wifi = await network();
   const office = await staffPage('backoffice', { via: wifi });
-  await button(office, 'Record purchase').click();
+  await press(office, 'Record purchase');
   await office.getByLabel('Date').fill('15/1');
-  await button(office, 'Save').click();
+  await press(office, 'Save');
   await expect(office.getByRole('dialog').getByRole('alert')).toHaveText([
     'This is required.',
     'Write the date as 2027-01-31.',
@@ -67,21 +66,21 @@ test('a purchase explains each missing value, and adds stock once when its reply
 
   await office.getByLabel('Supplier').fill('Green Farm');
   await office.getByLabel('Date').fill('2027-01-15');
-  await button(office, 'Item: Choose').click();
+  await press(office, 'Item: Choose');
   await office.getByRole('radio', { name: 'Leeks (kg)' }).click();
   await office.getByLabel('Quantity').fill('2');
   await office.getByLabel('Total cost').fill('7,50');
   const lost = wifi.loseReplyTo(/^POST \/purchases /);
-  await button(office, 'Save').click();
+  await press(office, 'Save');
   await lost;
   await expect(
     office.getByRole('dialog').getByText('No connection'),
   ).toBeVisible();
   wifi.restore();
-  await button(office, 'Save').click();
+  await press(office, 'Save');
 
   await expect(office.getByTestId('stock-item')).toContainText('7 kg in stock');
-  await button(office, 'Purchases').click();
+  await press(office, 'Purchases');
   await expect(office.getByTestId('purchase')).toHaveText([
     /Green Farm · 15 Jan 2027.*2 kg Leeks.*€7.50/,
   ]);
@@ -108,5 +107,6 @@ test('a rush of orders does not fetch the dashboard for each, and its figures en
     { timeout: 10_000 },
   );
   // Each order was four frames.
+  expect(fetches).toBeGreaterThan(0);
   expect(fetches).toBeLessThan(10);
 });

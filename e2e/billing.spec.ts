@@ -1,6 +1,6 @@
 import { order } from '../server/src/testing/restaurant';
 import { expect, expectAccessible, PHONE, test } from './support/fixtures';
-import { button } from './support/steps';
+import { button, openTab, press } from './support/steps';
 
 /** A table that has ordered 20.00 and asked for the bill. */
 async function askingForTheBill(restaurant, names = ['Burger', 'Salad']) {
@@ -15,14 +15,14 @@ async function askingForTheBill(restaurant, names = ['Burger', 'Salad']) {
 }
 
 async function openBill(phone) {
-  await phone.getByRole('tab', { name: 'My table' }).click();
-  await button(phone, 'View bill').click();
+  await openTab(phone, 'My table');
+  await press(phone, 'View bill');
 }
 
 async function payByTestCard(phone, card) {
-  await button(phone, 'Pay €22.00').click();
+  await press(phone, 'Pay €22.00');
   await phone.getByRole('radio', { name: `Test card that is ${card}` }).click();
-  await button(phone.getByRole('dialog'), 'Pay €22.00').click();
+  await press(phone.getByRole('dialog'), 'Pay €22.00');
 }
 
 test('acceptance check 8: 20.00 with 10% tax and a 2.00 discount has tax 1.80 and a total of 19.80', async ({
@@ -41,15 +41,14 @@ test('acceptance check 8: 20.00 with 10% tax and a 2.00 discount has tax 1.80 an
     /Terrace/,
   ]);
   await expectAccessible(till);
-  await button(till, 'Wants the bill').click();
-  await button(till, 'Discount').click();
+  await press(till, 'Wants the bill', 'Discount');
   await till.getByLabel('Amount off').fill('20.01');
-  await button(till, 'Save').click();
+  await press(till, 'Save');
   await expect(
     till.getByText('The discount cannot be more than the subtotal.'),
   ).toBeVisible();
   await till.getByLabel('Amount off').fill('2,00');
-  await button(till, 'Save').click();
+  await press(till, 'Save');
 
   for (const page of [till, phone]) {
     await expect(page.getByTestId(/^bill-/)).toHaveText([
@@ -93,18 +92,18 @@ test('cash shows its change, the receipt keeps names as text, and closing frees 
     'Salad',
   ]);
   const till = await staffPage('cashier', { path, viewport: PHONE });
-  await button(till, 'Cash').click();
+  await press(till, 'Cash');
   await till.getByLabel('Cash received').fill('20');
   await expect(till.getByTestId('Short by')).toContainText('€2.00');
-  await button(till, 'Take cash').click();
+  await press(till, 'Take cash');
   await expect(till.getByText('This is less than the total.')).toBeVisible();
   await till.getByLabel('Cash received').fill('50');
   await expect(till.getByTestId('Change')).toContainText('€28.00');
   await expectAccessible(till);
-  await button(till, 'Take cash').click();
+  await press(till, 'Take cash');
   await expect(till.getByText('Cash €50.00 · Change €28.00')).toBeVisible();
 
-  await button(till, 'Print receipt').click();
+  await press(till, 'Print receipt');
   await expect(till.frameLocator('#print-frame').locator('tr')).toHaveText([
     '1 × Fish & <b>chips</b> €12.00',
     '1 × Salad €8.00',
@@ -114,7 +113,7 @@ test('cash shows its change, the receipt keeps names as text, and closing frees 
     'Cash €50.00',
     'Change €28.00',
   ]);
-  await button(till, 'Close table').click();
+  await press(till, 'Close table');
   await expect(till.getByText('No open tables')).toBeVisible();
 });
 
@@ -127,8 +126,8 @@ test('a cashier is told when the total moves, and when another has taken the bil
     await staffPage('cashier', { path }),
     await staffPage('cashier', { path }),
   ];
-  await button(first, 'Cash').click();
-  await button(second, 'Card').click();
+  await press(first, 'Cash');
+  await press(second, 'Card');
   const { id } = await guest.call('POST /bills');
   await restaurant.owner.call('PATCH /bills/:id', {
     params: { id },
@@ -136,15 +135,15 @@ test('a cashier is told when the total moves, and when another has taken the bil
   });
 
   await expect(second.getByText('The total is now €11.00')).toBeVisible();
-  await button(second, 'Record payment').click();
+  await press(second, 'Record payment');
   await expect(second.getByText('The bill has changed.')).toBeVisible();
   await expectAccessible(second);
-  await button(second, 'Use the new total').click();
+  await press(second, 'Use the new total');
   await second.getByLabel('Reference').fill('A-17');
-  await button(second, 'Record payment').click();
+  await press(second, 'Record payment');
   await expect(second.getByText('Card (A-17) €11.00')).toBeVisible();
 
-  await button(first, 'Take cash').click();
+  await press(first, 'Take cash');
   await expect(
     first.getByText('This bill has already been paid.'),
   ).toBeVisible();
@@ -153,21 +152,20 @@ test('a cashier is told when the total moves, and when another has taken the bil
 test('a payment whose reply is lost is taken once when tried again', async ({
   restaurant,
   staffPage,
-  network,
+  wifi,
 }) => {
   const { path } = await askingForTheBill(restaurant);
-  const wifi = await network();
   const till = await staffPage('cashier', { path, via: wifi });
-  await button(till, 'Cash').click();
+  await press(till, 'Cash');
   const lost = wifi.loseReplyTo(/^POST \/bills\/.+\/payments /);
-  await button(till, 'Take cash').click();
+  await press(till, 'Take cash');
   await lost;
   await expect(
     till.getByRole('dialog').getByText('No connection'),
   ).toBeVisible();
 
   wifi.restore();
-  await button(till, 'Take cash').click();
+  await press(till, 'Take cash');
   await expect(till.getByRole('dialog')).toHaveCount(0);
   await expect(button(till, 'Close table')).toBeVisible();
   expect(await restaurant.owner.call('GET /reports/today')).toMatchObject({
@@ -182,10 +180,9 @@ test('a walkout is discounted in full, settled at zero and closed', async ({
   const till = await staffPage('cashier', {
     path: (await askingForTheBill(restaurant)).path,
   });
-  await button(till, 'Discount').click();
+  await press(till, 'Discount');
   await till.getByLabel('Amount off').fill('20');
-  for (const name of ['Save', 'Settle at zero', 'Settle', 'Close table'])
-    await button(till, name).click();
+  await press(till, 'Save', 'Settle at zero', 'Settle', 'Close table');
   await expect(till.getByText('No open tables')).toBeVisible();
 });
 

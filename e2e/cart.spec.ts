@@ -1,17 +1,11 @@
 import type { Page } from '@playwright/test';
+import { addSlot } from '../server/src/testing/menu';
 import type { TestRestaurant } from '../server/src/testing/restaurant';
-import {
-  cartLines,
-  expectText,
-  fillCart,
-  openTab,
-  orderCard,
-  sendButton,
-} from './support/cart';
+import { cartLines, fillCart, orderCard, sendButton } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { addStockedDish } from './support/seeding';
+import { expectText, openTab, press } from './support/steps';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name });
 const total = (page: Page) =>
   page.getByTestId('total').filter({ visible: true });
 
@@ -26,7 +20,7 @@ test('the same dish with other options or a note is its own line, in the cart an
       { names: { en: 'Extras' }, min: 0, max: 1, choices: [milk] },
     ],
   });
-  const guest = await guestPage(await restaurant.addTable());
+  const guest = await guestPage();
   const customisings = [
     () => guest.getByText('With milk').click(),
     async () => {},
@@ -40,7 +34,7 @@ test('the same dish with other options or a note is its own line, in the cart an
       .first()
       .click();
     await customise();
-    await button(guest, /^Add · /).click();
+    await press(guest, /^Add · /);
   }
 
   await openTab(guest, 'Cart');
@@ -68,14 +62,7 @@ test.describe('when breakfast ends between adding and sending', () => {
   test.use({ serverTime: '2027-01-15T10:58:00Z' });
 
   async function addBreakfast({ owner, addDish }: TestRestaurant) {
-    const slot = await owner.call('POST /time-slots', {
-      body: {
-        name: 'Breakfast',
-        days: [0, 1, 2, 3, 4, 5, 6],
-        start: '07:00',
-        end: '11:00',
-      },
-    });
+    const slot = await addSlot(owner, 'Breakfast', '07:00', '11:00');
     await addDish('Eggs', 700, { timeSlotIds: [slot.id] });
     await addDish('Coffee', 300);
   }
@@ -87,7 +74,7 @@ test.describe('when breakfast ends between adding and sending', () => {
       guestPage,
     }) => {
       await addBreakfast(restaurant);
-      const guest = await guestPage(await restaurant.addTable());
+      const guest = await guestPage();
       await fillCart(guest, 'Eggs', 'Coffee');
       if (noticedBy === 'the server')
         await guest.route('**/menu?*', (route) => route.abort());
@@ -121,7 +108,7 @@ test('a changed price is flagged until the guest accepts it', async ({
   guestPage,
 }) => {
   const { id } = await restaurant.addDish('Soup', 500);
-  const guest = await guestPage(await restaurant.addTable());
+  const guest = await guestPage();
   await fillCart(guest, 'Soup');
   await restaurant.owner.call('PATCH /dishes/:id', {
     params: { id },
@@ -129,7 +116,7 @@ test('a changed price is flagged until the guest accepts it', async ({
   });
   await expectText(guest, 'The price has changed');
   await expect(sendButton(guest)).toBeDisabled();
-  await button(guest, 'Keep at €6.50').click();
+  await press(guest, 'Keep at €6.50: Soup');
   await sendButton(guest).click();
   await expect(orderCard(guest, 1)).toBeVisible();
   await expect(total(guest)).toHaveText('€6.50');
@@ -139,31 +126,26 @@ test('a quantity beyond the stock can be lowered and sent', async ({
   restaurant,
   guestPage,
 }) => {
-  const stock = await restaurant.owner.call('POST /stock-items', {
-    body: { name: 'Trout', unit: 'pc', qty: 1, reorderLevel: 0 },
-  });
-  await restaurant.addDish('Trout', 1500, {
-    stockLinks: [{ stockItemId: stock.id, qtyPerServing: 1 }],
-  });
-  const guest = await guestPage(await restaurant.addTable());
+  await addStockedDish(restaurant, 'Trout', 1);
+  const guest = await guestPage();
   await fillCart(guest, 'Trout');
-  await button(guest, 'One more Trout').click();
+  await press(guest, 'One more Trout');
   await sendButton(guest).click();
   await expectText(guest, 'Not enough left');
-  await button(guest, 'One less Trout').click();
+  await press(guest, 'One less Trout');
   await sendButton(guest).click();
   await expect(orderCard(guest, 1)).toContainText('1 × Trout');
 });
 
 test('a line is edited in place', async ({ restaurant, guestPage }) => {
   await restaurant.addDish('Soup', 500);
-  const guest = await guestPage(await restaurant.addTable());
+  const guest = await guestPage();
   await fillCart(guest, 'Soup');
-  await button(guest, 'Edit: Soup').click();
+  await press(guest, 'Edit: Soup');
   await guest
     .getByRole('textbox', { name: 'Special request' })
     .fill('very hot');
-  await button(guest, /^Update/).click();
+  await press(guest, /^Update/);
   await expect(cartLines(guest)).toHaveText([/very hot/]);
   await expect(guest).toHaveURL(/\/guest\/cart$/);
 });
@@ -173,16 +155,16 @@ test("allergies start from the menu's filter and reach the kitchen", async ({
   guestPage,
 }) => {
   await restaurant.addDish('Soup', 500, { allergens: ['celery'] });
-  const guest = await guestPage(await restaurant.addTable());
-  await button(guest, /^Filters/).click();
+  const guest = await guestPage();
+  await press(guest, /^Filters/);
   await guest.getByRole('dialog').getByText('Peanuts').click();
-  await button(guest, /^Show dishes/).click();
+  await press(guest, /^Show dishes/);
   await fillCart(guest, 'Soup');
 
-  await button(guest, /Allergies.*Peanuts/).click();
+  await press(guest, /Allergies.*Peanuts/);
   await guest.getByRole('dialog').getByText('Celery').click();
   await expectAccessible(guest);
-  await button(guest, 'Done').click();
+  await press(guest, 'Done');
   await expectText(guest, 'Contains: Celery');
   await sendButton(guest).click();
   await expect(orderCard(guest, 1)).toContainText(

@@ -1,12 +1,11 @@
 import { group } from '../server/src/testing/menu';
-import type { TestRestaurant } from '../server/src/testing/restaurant';
-import { cartLines, expectText, openTab } from './support/cart';
+import { cartLines } from './support/cart';
 import { expect, test } from './support/fixtures';
 import { openDish } from './support/guest-menu';
-import { button, fill, press } from './support/steps';
+import { button, expectText, fill, openTab, press } from './support/steps';
 
-const addBurger = ({ addDish }: TestRestaurant) =>
-  addDish('Burger', 1000, {
+test.beforeEach(({ restaurant }) =>
+  restaurant.addDish('Burger', 1000, {
     descriptions: { en: 'Grilled to order' },
     ingredients: { en: ['Beef', 'Brioche'] },
     allergens: ['gluten'],
@@ -39,14 +38,13 @@ const addBurger = ({ addDish }: TestRestaurant) =>
       ),
       group('Cooking', 1, 1, 'Medium', 'Well done'),
     ],
-  });
+  }),
+);
 
 test('acceptance check 3: Add without a required choice shows an error and leaves the cart unchanged', async ({
-  restaurant,
   guestPage,
 }) => {
-  await addBurger(restaurant);
-  const page = await guestPage(await restaurant.addTable());
+  const page = await guestPage();
   await press(page, 'Choose Burger');
   await expect(page.getByText('Required · choose 1')).not.toBeInViewport();
 
@@ -61,11 +59,9 @@ test('acceptance check 3: Add without a required choice shows an error and leave
 });
 
 test('a group never takes more than its maximum, or one choice twice', async ({
-  restaurant,
   guestPage,
 }) => {
-  await addBurger(restaurant);
-  const page = await guestPage(await restaurant.addTable());
+  const page = await guestPage();
   await openDish(page, 'Burger');
   for (const name of ['Medium', 'Well done', 'Well done'])
     await page.getByRole('radio', { name }).click();
@@ -82,11 +78,9 @@ test('a group never takes more than its maximum, or one choice twice', async ({
 });
 
 test('a dish tells its facts, and its allergens and price follow the choices', async ({
-  restaurant,
   guestPage,
 }) => {
-  await addBurger(restaurant);
-  const page = await guestPage(await restaurant.addTable());
+  const page = await guestPage();
   await openDish(page, 'Burger');
   for (const fact of [
     'Grilled to order',
@@ -114,11 +108,9 @@ test('a dish tells its facts, and its allergens and price follow the choices', a
 });
 
 test('a request that was typed survives a look back at the menu', async ({
-  restaurant,
   guestPage,
 }) => {
-  await addBurger(restaurant);
-  const page = await guestPage(await restaurant.addTable());
+  const page = await guestPage();
   await openDish(page, 'Burger');
   await fill(page, { 'Special request': 'No pickles' });
   await press(page, 'Back', 'Choose Burger');

@@ -1,50 +1,45 @@
 import sharp from 'sharp';
 import { group } from '../server/src/testing/menu';
 import { expect, PHONE, test } from './support/fixtures';
-import {
-  dishRow,
-  dishRows,
-  field,
-  openDish,
-  pick,
-} from './support/menu-editor';
-import { button } from './support/steps';
+import { dishRow, dishRows, editDish } from './support/menu-editor';
+import { addLanguage } from './support/seeding';
+import { button, chooseFile, field, pick, press } from './support/steps';
 
 test('the first dish needs no detour: its category, options and slot are made on the way', async ({
   restaurant,
   staffPage,
 }) => {
   const page = await staffPage(restaurant.owner, { viewport: PHONE });
-  await button(page, 'Add your first dish').click();
+  await press(page, 'Add your first dish');
   await field(page, 'Name').fill('Flat white');
   await field(page, 'Price (EUR)').fill('€3,50');
   await field(page, 'Category').fill('Drinks');
   await field(page, 'Ingredients').fill('espresso, 3,5% milk');
-  await button(page, 'Milk').click();
+  await press(page, 'Milk');
 
-  await button(page, 'Add option group').click();
+  await press(page, 'Add option group');
   await page.keyboard.type('Size');
   await field(page, 'Choice 1').fill('Large');
   await field(page, 'Extra price of choice 1').fill('0.8');
-  await button(page, 'Add choice').click();
+  await press(page, 'Add choice');
   await page.keyboard.type('Small');
-  await button(page, 'More about choice 2').click();
+  await press(page, 'More about choice 2');
   await page.getByRole('switch', { name: 'Preselected' }).click();
-  await button(page, 'Move choice 2 up').click();
+  await press(page, 'Move choice 2 up');
 
-  await button(page, 'New time slot').click();
+  await press(page, 'New time slot');
   await field(page, 'Slot name').fill('Morning');
   await field(page, 'From').fill('7');
   await field(page, 'Until').fill('11.30am');
-  await button(page.getByRole('dialog'), 'Save').click();
+  await press(page.getByRole('dialog'), 'Save');
   await expect(
     page.getByRole('checkbox', { name: /Morning.*07:00–11:30/ }),
   ).toBeChecked();
 
-  await button(page, 'Save and add another').click();
+  await press(page, 'Save and add another');
   await expect(button(page, 'Category: Drinks')).toBeVisible();
   await expect(field(page, 'Name')).toHaveValue('');
-  await button(page, 'Back').click();
+  await press(page, 'Back');
   await expect(dishRow(page, 'Flat white')).toContainText('€3.50 · Morning');
   expect(await restaurant.owner.call('GET /dishes')).toMatchObject([
     {
@@ -73,17 +68,15 @@ test('errors sit by their fields, in the language that has them, and go once men
   restaurant,
   staffPage,
 }) => {
-  await restaurant.owner.call('POST /languages', {
-    body: { code: 'pt-BR', name: 'Português' },
-  });
+  await addLanguage(restaurant.owner, 'pt-BR');
   await restaurant.addDish('Tea', 300);
   const page = await staffPage(restaurant.owner, { path: '/app/menu/dish' });
-  await button(page, 'Português').click();
+  await press(page, 'Português');
   await field(page, 'Name in Português').fill('Suco');
   await field(page, 'Price (EUR)').fill('3.505');
-  await button(page, 'Add option group').click();
+  await press(page, 'Add option group');
   await field(page, 'At most').fill('2');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
 
   await expect(field(page, 'Name')).toHaveAttribute('aria-invalid', 'true');
   await expect(field(page, 'Price (EUR)')).toHaveAttribute(
@@ -94,13 +87,13 @@ test('errors sit by their fields, in the language that has them, and go once men
     'The maximum cannot be above the number of choices.',
   );
   await expect(tooFewChoices).toBeVisible();
-  await button(page, 'Add choice').click();
+  await press(page, 'Add choice');
   await expect(tooFewChoices).toBeHidden();
 
-  await button(page, 'Remove group 1').click();
+  await press(page, 'Remove group 1');
   await field(page, 'Name').fill('Juice');
   await field(page, 'Price (EUR)').fill('$3.5');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(dishRow(page, 'Juice')).toContainText('2 of 2');
 });
 
@@ -117,15 +110,15 @@ test('a dish is duplicated, borrows options, ingredients and stock, and is delet
     ingredients: { en: ['flour'] },
   });
   const page = await staffPage(owner);
-  await openDish(page, 'Pie');
-  await button(page, 'Duplicate').click();
+  await editDish(page, 'Pie');
+  await press(page, 'Duplicate');
   await expect(field(page, 'Name')).toHaveValue('Pie (copy)');
   await field(page, 'Name').fill('Tart');
   await pick(page, 'Copy options', 'Pizza');
   await pick(page, 'Copy ingredients', 'Pizza');
   await pick(page, 'Link a stock item', 'Flour');
   await field(page, 'Flour, kg per serving').fill('0,25');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
 
   await expect(dishRows(page)).toHaveText([
     /Pie/,
@@ -138,9 +131,8 @@ test('a dish is duplicated, borrows options, ingredients and stock, and is delet
     stockLinks: [{ stockItemId: flour.id, qtyPerServing: 0.25 }],
   });
 
-  await openDish(page, 'Tart');
-  await button(page, 'Delete').click();
-  await button(page, 'Delete dish').click();
+  await editDish(page, 'Tart');
+  await press(page, 'Delete', 'Delete dish');
   await expect(dishRows(page)).toHaveText([/Pie/, /Pizza/]);
 });
 
@@ -150,18 +142,15 @@ test('a photo is picked and saved, and a file that is no picture is refused', as
 }) => {
   await restaurant.addDish('Soup', 500);
   const page = await staffPage(restaurant.owner);
-  await openDish(page, 'Soup');
-  async function choose(mimeType: string, buffer: Buffer) {
-    const chooser = page.waitForEvent('filechooser');
-    await button(page, 'Add photo').click();
-    await (await chooser).setFiles({ name: 'soup', mimeType, buffer });
-  }
+  await editDish(page, 'Soup');
+  const choose = (mimeType: string, content: string | Buffer) =>
+    chooseFile(page, 'Add photo', 'soup', content, mimeType);
 
-  await choose('text/plain', Buffer.from('Soup'));
+  await choose('text/plain', 'Soup');
   await expect(
     page.getByText('could not be opened as a picture'),
   ).toBeVisible();
-  await choose('image/png', Buffer.from('Soup'));
+  await choose('image/png', 'Soup');
   await expect(page.getByText('This file is not a picture')).toBeVisible();
 
   const create = {
@@ -172,7 +161,7 @@ test('a photo is picked and saved, and a file that is no picture is refused', as
   } as const;
   await choose('image/png', await sharp({ create }).png().toBuffer());
   await expect(button(page, 'Replace photo')).toBeVisible();
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(dishRow(page, 'Soup').locator('img')).toHaveJSProperty(
     'naturalWidth',
     60,

@@ -12,12 +12,12 @@ const PAGES = [
   ['dashboard', '/reports/today', 'Sales today'],
   ['menu', '/dishes', 'No dishes yet'],
   ['kitchen', '/order-items', 'Queue clear'],
-  ['service', '/order-items', 'Service'],
-  ['cashier', '/sessions', 'Cashier'],
-  ['floor', '/tables', 'Floor'],
-  ['sold-out', '/dishes', 'Sold out'],
-  ['history', '/order-items', 'Finished today'],
-  ['inventory', '/stock-items', 'Inventory'],
+  ['service', '/order-items', 'Nobody is waiting.'],
+  ['cashier', '/sessions', 'No open tables'],
+  ['floor', '/tables', 'No tables yet'],
+  ['sold-out', '/dishes', 'The menu has no dishes yet'],
+  ['history', '/order-items', 'Nothing finished yet'],
+  ['inventory', '/stock-items', 'No stock items yet'],
   ['tables', '/tables', 'No tables yet'],
   ['languages', '/languages', 'English'],
   ['staff', '/staff', 'Admin, Manager'],
@@ -28,9 +28,8 @@ for (const [path, read, words] of PAGES) {
   test(`${path} shows progress, then a failure with a retry, then its content, then that it is offline`, async ({
     restaurant,
     staffPage,
-    network,
+    wifi,
   }) => {
-    const wifi = await network();
     const page = await staffPage(restaurant.owner, {
       path: '/health',
       viewport: PHONE,
@@ -72,3 +71,21 @@ for (const [path, read, words] of PAGES) {
     await expect(page.getByText('No connection').first()).toBeVisible();
   });
 }
+
+test('a phone shows five tabs and keeps the rest under More', async ({
+  restaurant,
+  staffPage,
+}) => {
+  const owner = await staffPage(restaurant.owner, { viewport: PHONE });
+  await expect(owner.getByRole('tablist').last().getByRole('tab')).toHaveText([
+    'Dashboard',
+    'Menu',
+    'Tables',
+    'Queue',
+    'More',
+  ]);
+  await owner.getByRole('tab', { name: 'More' }).click();
+  await expectAccessible(owner);
+  await owner.getByRole('tab', { name: 'Inventory' }).press('Space');
+  await expect(owner).toHaveURL(/\/app\/inventory$/);
+});

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { LIMITS } from '@tableside/core/limits';
-import { cartLines, expectText } from './support/cart';
+import { cartLines } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, press, tab } from './support/steps';
+import { button, expectText, openTab, press } from './support/steps';
 
 /** Gzipped, as a phone gets it over plain http. Each 20 kB costs a tenth of a second on a weak connection. */
 const SCRIPT_BUDGET_BYTES = 430_000;
@@ -34,7 +34,7 @@ test('taps made before the app arrives are honoured, and the phone joins once', 
   const letAppArrive = await openAheadOfApp(guest, await restaurant.addTable());
   await expectAccessible(guest);
   await press(guest, 'Add Soup', 'Add Soup', 'Add Bread', 'Call waiter');
-  await tab(guest, 'Cart');
+  await openTab(guest, 'Cart');
 
   await letAppArrive();
   await expect(cartLines(guest, 'Soup')).toContainText('€10.00');

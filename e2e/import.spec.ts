@@ -1,37 +1,19 @@
 import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
 import { expect, expectAccessible, PHONE, test } from './support/fixtures';
-import { button } from './support/steps';
-
-async function pick(
-  page: Page,
-  label: string,
-  name: string,
-  content: string | Buffer,
-) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, label).click();
-  await (
-    await chooser
-  ).setFiles({
-    name,
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(content),
-  });
-}
+import { button, chooseFile, press } from './support/steps';
 
 test('an owner goes from a spreadsheet to a live menu, seeing each problem first', async ({
   restaurant,
   staffPage,
   guestPage,
 }) => {
-  const guest = await guestPage(await restaurant.addTable());
+  const guest = await guestPage();
   const page = await staffPage(restaurant.owner, { path: '/app/menu' });
-  await button(page, 'Import').click();
+  await press(page, 'Import');
   await expect(button(page, 'Choose a file')).toBeVisible();
   await expectAccessible(page);
 
-  await pick(
+  await chooseFile(
     page,
     'Choose a file',
     'carte.csv',
@@ -46,12 +28,12 @@ test('an owner goes from a spreadsheet to a live menu, seeing each problem first
   await expectAccessible(page);
   expect(await restaurant.owner.call('GET /dishes')).toEqual([]);
 
-  await button(page, 'Import 1 dish').click();
+  await press(page, 'Import 1 dish');
   await expect(page.getByText('Your menu is live')).toBeVisible();
   await expect(page.getByText(/Row 3\s+Cidre/)).toBeVisible();
   await expectAccessible(page);
   await expect(guest.getByText('Crème brûlée').first()).toBeVisible();
-  await button(page, 'Open the menu').click();
+  await press(page, 'Open the menu');
   await expect(page.getByText('Crème brûlée').first()).toBeVisible();
 });
 
@@ -63,7 +45,7 @@ test('on a phone, the admin marks unknown columns as sizes', async ({
     path: '/app/menu/import',
     viewport: PHONE,
   });
-  await pick(
+  await chooseFile(
     page,
     'Choose a file',
     'coffee.csv',
@@ -72,15 +54,15 @@ test('on a phone, the admin marks unknown columns as sizes', async ({
   await expect(page.getByText(/No column holds prices/)).toBeVisible();
   await expect(button(page, 'Nothing to import')).toBeDisabled();
   for (const column of ['Short', 'Long']) {
-    await button(page, `Column “${column}”: Not imported`).click();
+    await press(page, `Column “${column}”: Not imported`);
     await page.getByRole('radio', { name: 'Price of one size' }).click();
   }
   await expectAccessible(page);
-  await button(page, 'Dishes').click();
+  await press(page, 'Dishes');
   await expect(page.getByTestId('imported-dish')).toContainText(
     'SizeShort€3.20Long€3.90',
   );
-  await button(page, 'Import 1 dish').click();
+  await press(page, 'Import 1 dish');
   await expect(page.getByText('1 dish added')).toBeVisible();
   expect(await restaurant.owner.call('GET /dishes')).toMatchObject([
     {
@@ -104,51 +86,55 @@ test('an export with a new price previews as that one change', async ({
   await restaurant.addDish('Stew', 900);
   const page = await staffPage(restaurant.owner, { path: '/app/menu' });
   async function download(label: string) {
-    await button(page, 'Export').click();
+    await press(page, 'Export');
     await expectAccessible(page);
     const saved = page.waitForEvent('download');
-    await button(page, label).click();
+    await press(page, label);
     return readFile(await (await saved).path());
   }
   const workbook = await download('Excel workbook (.xlsx)');
   const csv = await download('CSV file');
 
-  await button(page, 'Import').click();
-  await pick(page, 'Choose a file', 'menu.xlsx', workbook);
+  await press(page, 'Import');
+  await chooseFile(page, 'Choose a file', 'menu.xlsx', workbook);
   await expect(page.getByText('2 unchanged')).toBeVisible();
   await expect(button(page, 'Nothing to import')).toBeDisabled();
-  await pick(
+  await chooseFile(
     page,
     'Change file',
     'menu.csv',
     csv.toString().replace(',5.00,', ',5.50,'),
   );
   await expect(page.getByText('Price: €5.00 → €5.50')).toBeVisible();
-  await button(page, 'Import 1 dish').click();
+  await press(page, 'Import 1 dish');
   await expect(page.getByText('0 dishes added, 1 changed.')).toBeVisible();
 });
 
 test('a wrong file and a lost connection are explained, and the preview is kept', async ({
   restaurant,
   staffPage,
-  network,
+  wifi,
 }) => {
-  const wifi = await network();
   const page = await staffPage(restaurant.owner, {
     path: '/app/menu/import',
     via: wifi,
   });
-  await pick(page, 'Choose a file', 'menu.pdf', '%PDF-1.7\nstream');
+  await chooseFile(page, 'Choose a file', 'menu.pdf', '%PDF-1.7\nstream');
   await expect(
     page.getByText('This is not a CSV, TSV or XLSX file'),
   ).toBeVisible();
 
-  await pick(page, 'Choose another file', 'menu.csv', 'name,price\nTea,2\n');
+  await chooseFile(
+    page,
+    'Choose another file',
+    'menu.csv',
+    'name,price\nTea,2\n',
+  );
   await expect(button(page, 'Import 1 dish')).toBeEnabled();
   wifi.drop();
-  await button(page, 'Import 1 dish').click();
+  await press(page, 'Import 1 dish');
   await expect(page.getByText('It is safe to try again')).toBeVisible();
   wifi.restore();
-  await button(page, 'Import 1 dish').click();
+  await press(page, 'Import 1 dish');
   await expect(page.getByText('1 dish added')).toBeVisible();
 });

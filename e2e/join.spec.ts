@@ -1,12 +1,11 @@
 import { join } from 'node:path';
 import { chromium, type Page } from '@playwright/test';
-import { expectText } from './support/cart';
 import { launchOptions } from './support/chromium';
 import { newDevice } from './support/devices';
 import { expect, expectAccessible, test as base } from './support/fixtures';
 import { expectDishes } from './support/guest-menu';
 import { writeQrVideo } from './support/qr-video';
-import { fill, press } from './support/steps';
+import { expectText, fill, press } from './support/steps';
 import { temporaryFolder } from './support/temporary-folder';
 
 const test = base.extend<{

@@ -1,5 +1,7 @@
+import { column, expectLive } from './support/board';
+import { sendCart } from './support/cart';
 import { expect, TABLET, test } from './support/fixtures';
-import { button, fill, press, signInByCode, tab } from './support/steps';
+import { button, fill, openTab, press, signInByCode } from './support/steps';
 
 test.use({ serverEnv: { OWNER_EMAILS: '' } });
 
@@ -22,7 +24,7 @@ for (const [where, secure] of [
     const owner = await staffSignIn('owner@example.com');
     expect(await owner.evaluate(() => isSecureContext)).toBe(secure);
     await fill(owner, { 'Restaurant name': 'Olive Yard', 'Tax %': '8,5' });
-    await owner.getByRole('button', { name: /^Currency/ }).click();
+    await press(owner, /^Currency/);
     await fill(owner, { Search: 'euro' });
     // The list narrows after a pause, and a row must not move under the click.
     await expect(owner.getByRole('radio', { name: /^AED/ })).toHaveCount(0);
@@ -33,13 +35,13 @@ for (const [where, secure] of [
     const code = await owner.getByTestId('table-code').innerText();
     await press(owner, 'Close');
 
-    await tab(owner, 'Staff');
+    await openTab(owner, 'Staff');
     await press(owner, 'Invite');
     await fill(owner, { 'Email address': 'chef@example.com' });
     await owner.getByRole('radio', { name: /^Chef/ }).click();
     await press(owner.getByRole('dialog'), 'Invite');
 
-    await tab(owner, 'Menu');
+    await openTab(owner, 'Menu');
     await expect(owner.getByText('No dishes yet')).toBeVisible();
     await button(owner, 'Add dish').first().click();
     await fill(owner, {
@@ -61,15 +63,13 @@ for (const [where, secure] of [
 
     const guest = await openPage('/', { secure });
     await fill(guest, { 'Table code': code.toLowerCase() });
-    await press(guest, 'See the menu');
-    await guest.getByRole('button', { name: /^Burger/ }).click();
+    await press(guest, 'See the menu', /^Burger/);
     await guest.getByText('Cheddar').click();
     await fill(guest, { 'Special request': 'No pickles' });
-    await guest.getByRole('button', { name: 'Add · €14.00' }).click();
-    await guest.getByRole('button', { name: /^View cart/ }).click();
-    await guest.getByRole('button', { name: /^Send to kitchen/ }).click();
+    await press(guest, 'Add · €14.00');
+    await sendCart(guest);
 
-    await expect(kitchen.getByRole('region', { name: 'New' })).toContainText(
+    await expect(column(kitchen, 'New')).toContainText(
       /Table 7.*Burger.*Cheddar.*No pickles/s,
     );
     await press(kitchen, 'Start 1 × Burger', 'Ready 1 × Burger');
@@ -77,12 +77,10 @@ for (const [where, secure] of [
 
     await server.restart();
     const later = await openPage(`/t/${code}`, { secure });
-    await tab(later, 'My table');
+    await openTab(later, 'My table');
     await expect(later.getByText('Ready', { exact: true })).toBeVisible();
     await kitchen.reload();
-    await expect(kitchen.getByRole('region', { name: 'Ready' })).toContainText(
-      'Burger',
-    );
-    await expect(kitchen.getByText('Live', { exact: true })).toBeVisible();
+    await expect(column(kitchen, 'Ready')).toContainText('Burger');
+    await expectLive(kitchen);
   });
 }

@@ -6,18 +6,17 @@ import {
   expectQueue,
   tickets,
 } from './support/board';
-import { expectText } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button } from './support/steps';
+import { addTicket } from './support/seeding';
+import { button, expectText, press } from './support/steps';
 
 test('a silent network is reported within 15 s, never as "Queue clear", and its orders appear on recovery', async ({
   restaurant,
   staffPage,
-  network,
+  wifi,
 }) => {
   const soup = await restaurant.addDish('Soup', 500);
   const guest = await restaurant.seatGuest();
-  const wifi = await network();
   const chef = await staffPage('chef', { via: wifi });
   await expectText(chef, 'Queue clear');
 
@@ -39,11 +38,10 @@ test('after a server restart while offline, the board recovers untouched: each t
   server,
   restaurant,
   staffPage,
-  network,
+  wifi,
 }) => {
   const soup = await restaurant.addDish('Soup', 500);
   const guest = await restaurant.seatGuest();
-  const wifi = await network();
   const chef = await staffPage('chef', { via: wifi });
   await expectText(chef, 'Queue clear');
   const chimes = await countChimes(chef);
@@ -65,24 +63,17 @@ test('after a server restart while offline, the board recovers untouched: each t
 test('an offline Start on an item that a waiter cancels is reported loudly, and later taps still apply', async ({
   restaurant,
   staffPage,
-  network,
+  wifi,
 }) => {
-  const dishes = [
-    await restaurant.addDish('Soup', 500),
-    await restaurant.addDish('Stew', 500),
-  ];
-  await order(await restaurant.seatGuest(), ...dishes);
-  const wifi = await network();
+  await addTicket(restaurant, 'Soup', 'Stew');
   const chef = await staffPage('chef', { via: wifi });
   const waiter = await staffPage('waiter');
   await expectLive(chef);
 
   wifi.drop();
-  for (const tap of ['Start 1 × Soup', 'Start 1 × Stew', 'Ready 1 × Stew'])
-    await button(chef, tap).click();
+  await press(chef, 'Start 1 × Soup', 'Start 1 × Stew', 'Ready 1 × Stew');
   await expectText(chef, '3 taps saved on this device');
-  await button(waiter, 'Cancel 1 × Soup').click();
-  await button(waiter, 'Cancel item').click();
+  await press(waiter, 'Cancel 1 × Soup', 'Cancel item');
   await expectQueue(restaurant.owner, 'Stew new');
   wifi.restore();
 
@@ -95,8 +86,7 @@ test('an offline Start on an item that a waiter cancels is reported loudly, and 
   );
   await expectAccessible(chef);
 
-  await button(chef, 'Got it').click();
-  await button(chef, 'Dismiss 1 × Soup').click();
+  await press(chef, 'Got it', 'Dismiss 1 × Soup');
   await expect(tickets(column(chef, 'New'))).toHaveCount(0);
   await expect
     .poll(() =>
@@ -109,15 +99,11 @@ test('offline taps survive a reload and replay in order', async ({
   restaurant,
   staffPage,
 }) => {
-  await order(
-    await restaurant.seatGuest(),
-    await restaurant.addDish('Soup', 500),
-  );
+  await addTicket(restaurant, 'Soup');
   const chef = await staffPage('chef');
   await expectLive(chef);
   await chef.route('**/order-items/*', (route) => route.abort());
-  await button(chef, 'Start 1 × Soup').click();
-  await button(chef, 'Ready 1 × Soup').click();
+  await press(chef, 'Start 1 × Soup', 'Ready 1 × Soup');
 
   await chef.reload();
   await expect(column(chef, 'Ready')).toContainText('1 × Soup');

@@ -1,3 +1,4 @@
+import { addCategory } from '../server/src/testing/menu';
 import { order } from '../server/src/testing/restaurant';
 import {
   column,
@@ -7,15 +8,10 @@ import {
   queueOf,
   tickets,
 } from './support/board';
-import {
-  expectText,
-  fillCart,
-  openTab,
-  orderCard,
-  sendButton,
-} from './support/cart';
+import { fillCart, orderCard, sendButton } from './support/cart';
 import { expect, expectAccessible, PHONE, test } from './support/fixtures';
-import { button } from './support/steps';
+import { addLanguage, addTicket } from './support/seeding';
+import { button, expectText, openTab, press } from './support/steps';
 
 test('acceptance check 4: a sent order shows under New within 3 s, and the chef is alerted', async ({
   restaurant,
@@ -33,7 +29,7 @@ test('acceptance check 4: a sent order shows under New within 3 s, and the chef 
     /Table 7 #1.*1 × Soup/,
     { timeout: 3000 },
   );
-  await button(chef, 'Alerts, 1 unread').click();
+  await press(chef, 'Alerts, 1 unread');
   await expect(chef.getByRole('dialog')).toContainText(
     /New order.*Table 7 · #1/,
   );
@@ -50,15 +46,15 @@ test('acceptance check 5: an item marked Ready reaches the waiter board and the 
   const guest = await guestPage(await restaurant.addTable('7'));
   await fillCart(guest, 'Soup');
   await sendButton(guest).click();
-  await button(chef, 'Start 1 × Soup').click();
+  await press(chef, 'Start 1 × Soup');
   await expect(orderCard(guest, 1)).toContainText('Preparing');
   await expect(tickets(waiter)).toHaveCount(0);
 
-  await button(chef, 'Ready 1 × Soup').click();
+  await press(chef, 'Ready 1 × Soup');
   await expect(tickets(waiter)).toContainText(/Table 7.*1 × Soup.*Waiting 0:/);
   await expect(orderCard(guest, 1)).toContainText('Ready');
 
-  await button(waiter, 'Served 1 × Soup').click();
+  await press(waiter, 'Served 1 × Soup');
   await expect(orderCard(guest, 1)).toContainText('Served');
   await expectText(chef, 'Queue clear');
   await openTab(chef, 'History');
@@ -70,9 +66,7 @@ test('an order in Japanese reads in English, or in the language the chef picks, 
   restaurant,
   staffPage,
 }) => {
-  await restaurant.owner.call('POST /languages', {
-    body: { code: 'ja', name: '日本語' },
-  });
+  await addLanguage(restaurant.owner, 'ja');
   const ramen = await restaurant.addDish('Ramen', 900, {
     names: { en: 'Ramen', ja: 'ラーメン' },
     optionGroups: [
@@ -104,7 +98,7 @@ test('an order in Japanese reads in English, or in the language the chef picks, 
     `Allergy: peanuts, tree nuts2 × RamenEgg${note}`,
   );
 
-  await button(chef, 'Read dishes in another language').click();
+  await press(chef, 'Read dishes in another language');
   await chef.getByRole('radio', { name: '日本語' }).click();
   await expect(tickets(chef)).toContainText(`2 × ラーメン卵${note}`);
 });
@@ -114,11 +108,7 @@ for (const gapMs of [0, 150]) {
     restaurant,
     staffPage,
   }) => {
-    for (const name of ['Soup', 'Stew'])
-      await order(
-        await restaurant.seatGuest(),
-        await restaurant.addDish(name, 500),
-      );
+    for (const name of ['Soup', 'Stew']) await addTicket(restaurant, name);
     const chef = await staffPage('chef', { viewport: PHONE });
     await expectLive(chef);
     await button(chef, 'Start 1 × Soup').click({ clickCount: 2, delay: gapMs });
@@ -135,22 +125,16 @@ for (const gapMs of [0, 150]) {
 test('two screens that tap the same ticket at once agree, and neither complains', async ({
   restaurant,
   staffPage,
-  network,
+  wifi,
 }) => {
-  const dishes = [
-    await restaurant.addDish('Soup', 500),
-    await restaurant.addDish('Stew', 500),
-  ];
-  await order(await restaurant.seatGuest(), ...dishes);
-  const wifi = await network();
+  await addTicket(restaurant, 'Soup', 'Stew');
   const slow = await staffPage('chef', { via: wifi });
   const quick = await staffPage('chef');
   await expectLive(slow);
 
   wifi.blackhole();
-  await button(slow, 'Start all, Table T1').click();
-  await button(quick, 'Start 1 × Soup').click();
-  await button(quick, 'Ready 1 × Soup').click();
+  await press(slow, 'Start all, Table T1');
+  await press(quick, 'Start 1 × Soup', 'Ready 1 × Soup');
   await expectQueue(restaurant.owner, 'Soup ready', 'Stew new');
   wifi.restore();
 
@@ -192,9 +176,7 @@ test('a station is remembered, chimes only for its own food, and never calls the
   staffPage,
 }) => {
   async function dishAt(station: string, name: string) {
-    const { id } = await restaurant.owner.call('POST /categories', {
-      body: { names: { en: station }, station },
-    });
+    const { id } = await addCategory(restaurant.owner, station, station);
     return restaurant.addDish(name, 500, { categoryId: id });
   }
   const [steak, tea] = [
@@ -203,7 +185,7 @@ test('a station is remembered, chimes only for its own food, and never calls the
   ];
   const guest = await restaurant.seatGuest();
   const chef = await staffPage('chef');
-  await button(chef, 'Grill').click();
+  await press(chef, 'Grill');
   await chef.reload();
   await expectText(chef, 'Queue clear');
   const chimes = await countChimes(chef);
@@ -224,11 +206,7 @@ test('a phone shows one column at a time, changed by tab or by swipe', async ({
   restaurant,
   staffPage,
 }) => {
-  const dishes = [
-    await restaurant.addDish('Soup', 500),
-    await restaurant.addDish('Stew', 500),
-  ];
-  const { items } = await order(await restaurant.seatGuest(), ...dishes);
+  const { items } = await addTicket(restaurant, 'Soup', 'Stew');
   await restaurant.advance(items[1], 'preparing');
   const chef = await staffPage('chef', { viewport: PHONE });
   await expect(column(chef, 'New')).toContainText('Soup');

@@ -1,31 +1,23 @@
 import { group } from '../server/src/testing/menu';
-import { cutOff, DOUBLED_TEXT, tabTo } from './support/access';
-import { expectText } from './support/cart';
 import {
-  expect,
-  expectAccessible,
-  PHONE,
-  TABLET,
-  test,
-} from './support/fixtures';
-import { addLongMenu, dishList } from './support/guest-menu';
-import { button, fill, press } from './support/steps';
+  expectAccessibleAndWhole,
+  tabTo,
+  VIEWING_CONDITIONS,
+} from './support/access';
+import { expect, test } from './support/fixtures';
+import { dishList } from './support/guest-menu';
+import { addLanguage, addLongMenu } from './support/seeding';
+import { button, expectText, fill, press } from './support/steps';
 
 const LAMB = 'Slow-roasted shoulder of lamb with pomegranate molasses';
 
-for (const [name, viewport, css] of [
-  ['on a tablet', TABLET, ''],
-  ['at 320 px', { width: 320, height: 640 }, ''],
-  ['with 200% text', PHONE, DOUBLED_TEXT],
-] as const)
+for (const { name, viewport, css } of VIEWING_CONDITIONS)
   test(`Join, the menu and a dish meet WCAG 2.2 AA and fit ${name}`, async ({
     restaurant,
     openPage,
   }) => {
     const { owner, addDish, addTable } = restaurant;
-    await owner.call('POST /languages', {
-      body: { code: 'es', name: 'Español' },
-    });
+    await addLanguage(owner, 'es');
     await addDish('Tea', 300, { dietTags: ['vegan'], avgCookMin: 3 });
     await addDish(LAMB, 12450, {
       descriptions: { en: 'For the table, with flatbread and pickles' },
@@ -39,8 +31,7 @@ for (const [name, viewport, css] of [
     const check = (screen: string, ...taps: string[]) =>
       test.step(screen, async () => {
         await press(page, ...taps);
-        await expectAccessible(page);
-        expect(await cutOff(page)).toEqual([]);
+        await expectAccessibleAndWhole(page);
       });
 
     await fill(page, { 'Table code': (await addTable()).code });
@@ -62,7 +53,7 @@ test('a long menu is ordered from by keyboard alone', async ({
     optionGroups: [group('Cooking', 1, 1, 'Medium', 'Well done')],
   });
   await addLongMenu(restaurant);
-  const page = await guestPage(await restaurant.addTable());
+  const page = await guestPage();
   await expect(dishList(page)).toBeVisible();
   const { keyboard } = page;
 

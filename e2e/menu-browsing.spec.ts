@@ -1,13 +1,8 @@
 import { order } from '../server/src/testing/restaurant';
-import { expectText } from './support/cart';
 import { expect, test } from './support/fixtures';
-import {
-  addLongMenu,
-  dishList,
-  expectDishes,
-  menuRow,
-} from './support/guest-menu';
-import { button, press } from './support/steps';
+import { dishList, expectDishes, menuRow } from './support/guest-menu';
+import { addLongMenu } from './support/seeding';
+import { button, expectText, press } from './support/steps';
 
 test('acceptance check 12: the grid toggle shows tiles, also after a restart', async ({
   restaurant,
@@ -15,7 +10,7 @@ test('acceptance check 12: the grid toggle shows tiles, also after a restart', a
 }) => {
   await restaurant.addDish('Soup', 500);
   await restaurant.addDish('Bread', 200);
-  const page = await guestPage(await restaurant.addTable());
+  const page = await guestPage();
   await expectDishes(page, 'Soup', 'Bread');
   const tiles = page.getByTestId('dish-tile');
 
@@ -35,7 +30,7 @@ test('category chips stay on top, follow the scroll and lead to their dishes', a
   guestPage,
 }) => {
   await addLongMenu(restaurant);
-  const page = await guestPage(await restaurant.addTable());
+  const page = await guestPage();
   const current = page
     .getByRole('group', { name: 'Categories' })
     .getByRole('button', { pressed: true });
@@ -60,7 +55,7 @@ test('search reads names, descriptions and ingredients in any script, and keeps 
   await addDish('Crème brûlée', 700);
   await addDish('Ramen', 1200, { descriptions: { en: '味噌ラーメン' } });
   await addDish('Mezze', 900, { ingredients: { en: ['حُمُّص'] } });
-  const page = await guestPage(await restaurant.addTable());
+  const page = await guestPage();
   await expectDishes(page, 'Crème', 'Ramen', 'Mezze');
   const search = page.getByRole('searchbox');
 
@@ -90,7 +85,7 @@ test('diet and allergen filters never pass what is not declared, and offer to cl
   });
   await addDish('Special', 900, { dietTags: ['vegetarian'] });
   await addDish('Steak', 1900, { allergens: [] });
-  const page = await guestPage(await restaurant.addTable());
+  const page = await guestPage();
 
   await press(page, 'Filters', 'Vegetarian', 'Show dishes (3)');
   await expectDishes(page, 'Salad', 'Gratin', 'Special');
@@ -118,7 +113,7 @@ test('quick picks come from orders, ratings and cook times', async ({
   const { items } = await order(diner, stew, pie);
   for (const item of items) await restaurant.advance(item, 'served');
   await diner.call('POST /ratings', { body: { dishId: stew.id, stars: 5 } });
-  const page = await guestPage(await restaurant.addTable());
+  const page = await guestPage();
 
   await press(page, 'Most ordered');
   await expectDishes(page, 'Pie', 'Stew');

@@ -1,7 +1,7 @@
 import { addSlot, group } from '../server/src/testing/menu';
 import { expect, test } from './support/fixtures';
-import { dishRow, field, openDish, openTab } from './support/menu-editor';
-import { button } from './support/steps';
+import { dishRow, editDish, openPart } from './support/menu-editor';
+import { field, press } from './support/steps';
 
 test('a chef selling out while an admin edits loses neither change', async ({
   restaurant: { owner, hire, addDish },
@@ -11,7 +11,7 @@ test('a chef selling out while an admin edits loses neither change', async ({
     optionGroups: [group('Milk', 0, 1, 'Oat')],
   });
   const page = await staffPage(owner);
-  await openDish(page, 'Tea');
+  await editDish(page, 'Tea');
   await field(page, 'Price (EUR)').fill('3,40');
   await field(page, 'Choice 1').fill('Oat milk');
 
@@ -26,7 +26,7 @@ test('a chef selling out while an admin edits loses neither change', async ({
     body,
   });
 
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(dishRow(page, 'Tea')).toContainText(/€3\.40.*Sold out/);
   expect(await owner.call('GET /dishes')).toMatchObject([
     {
@@ -51,7 +51,7 @@ for (const [answer, priceMinor] of [
   }) => {
     const { id } = await addDish('Tea', 300);
     const page = await staffPage(owner);
-    await openDish(page, 'Tea');
+    await editDish(page, 'Tea');
     await field(page, 'Price (EUR)').fill('3.40');
     await field(page, 'Description').fill('Loose leaf');
     await owner.call('PATCH /dishes/:id', {
@@ -59,11 +59,11 @@ for (const [answer, priceMinor] of [
       body: { priceMinor: 360, avgCookMin: 4 },
     });
 
-    await button(page, 'Save').click();
+    await press(page, 'Save');
     await expect(page.getByRole('dialog')).toContainText(
       /Price.*Theirs: €3\.60.*Mine: €3\.40/,
     );
-    await button(page, answer).click();
+    await press(page, answer);
     await expect(dishRow(page, 'Tea')).toBeVisible();
     await expect(page).toHaveURL(/\/app\/menu$/);
     expect(await owner.call('GET /dishes')).toMatchObject([
@@ -77,11 +77,11 @@ test('a dish deleted while it is being edited can be saved as a new one', async 
 }) => {
   const { id } = await addDish('Tea', 300);
   const page = await staffPage(owner);
-  await openDish(page, 'Tea');
+  await editDish(page, 'Tea');
   await field(page, 'Name').fill('Green tea');
   await owner.call('DELETE /dishes/:id', { params: { id } });
   await expect(page.getByText('This dish has been deleted')).toBeVisible();
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(dishRow(page, 'Green tea')).toBeVisible();
 });
 
@@ -91,38 +91,36 @@ test('a slot that someone else has changed is replaced only after a warning', as
 }) => {
   const { id } = await addSlot(owner, 'Lunch', '12:00', '15:00');
   const page = await staffPage(owner);
-  await openTab(page, 'Time slots');
-  await button(page, 'Edit Lunch').click();
+  await openPart(page, 'Time slots');
+  await press(page, 'Edit Lunch');
   await field(page, 'Until').fill('14');
   await owner.call('PATCH /time-slots/:id', {
     params: { id },
     body: { end: '16:00' },
   });
 
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(
     page.getByText('Someone else changed this time slot'),
   ).toBeVisible();
   expect(await owner.call('GET /time-slots')).toMatchObject([{ end: '16:00' }]);
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('12:00–14:00')).toBeVisible();
 });
 
 test("unsaved work outlasts Back, the browser's Back, a reload and a failed save", async ({
   restaurant,
   staffPage,
-  network,
+  wifi,
 }) => {
   await restaurant.addDish('Tea', 300);
-  const wifi = await network();
   const page = await staffPage(restaurant.owner, { via: wifi });
-  await openDish(page, 'Tea');
+  await editDish(page, 'Tea');
   await field(page, 'Name').fill('Green tea');
 
-  await button(page, 'Back').click();
-  await button(page, 'Keep editing').click();
+  await press(page, 'Back', 'Keep editing');
   await page.evaluate('history.back()');
-  await button(page, 'Keep editing').click();
+  await press(page, 'Keep editing');
 
   const asked = page.waitForEvent('dialog');
   await page.evaluate('setTimeout(() => location.reload())');
@@ -130,17 +128,16 @@ test("unsaved work outlasts Back, the browser's Back, a reload and a failed save
   await (await asked).dismiss();
 
   wifi.drop();
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(
     page.getByText('No connection', { exact: true }).last(),
   ).toBeVisible();
   await expect(field(page, 'Name')).toHaveValue('Green tea');
 
   wifi.restore();
-  await button(page, 'Save').click();
-  await openDish(page, 'Green tea');
+  await press(page, 'Save');
+  await editDish(page, 'Green tea');
   await field(page, 'Name').fill('Mistake');
-  await button(page, 'Back').click();
-  await button(page, 'Discard').click();
+  await press(page, 'Back', 'Discard');
   await expect(dishRow(page, 'Green tea')).toBeVisible();
 });

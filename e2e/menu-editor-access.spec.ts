@@ -1,23 +1,20 @@
 import type { Page } from '@playwright/test';
 import { addSlot, group } from '../server/src/testing/menu';
 import type { TestRestaurant } from '../server/src/testing/restaurant';
-import { cutOff, DOUBLED_TEXT, tabTo } from './support/access';
 import {
-  expect,
-  expectAccessible,
-  PHONE,
-  TABLET,
-  test,
-} from './support/fixtures';
-import { dishRow, field, openDish, openTab } from './support/menu-editor';
-import { button } from './support/steps';
+  expectAccessibleAndWhole,
+  tabTo,
+  VIEWING_CONDITIONS,
+} from './support/access';
+import { expect, test } from './support/fixtures';
+import { dishRow, editDish, openPart } from './support/menu-editor';
+import { addLanguage } from './support/seeding';
+import { button, field, press } from './support/steps';
 
 const LONG_NAME = 'Slow-roasted shoulder of lamb with pomegranate molasses';
 
 async function furnish({ owner, addDish }: TestRestaurant) {
-  await owner.call('POST /languages', {
-    body: { code: 'ar', name: 'العربية' },
-  });
+  await addLanguage(owner, 'ar');
   await addSlot(owner, 'Late', '22:00', '02:00');
   await addDish(LONG_NAME, 2450, {
     optionGroups: [group('Side', 1, 1, 'Rice', 'Salad')],
@@ -28,7 +25,7 @@ async function furnish({ owner, addDish }: TestRestaurant) {
 /** Every screen and dialog of the editor in turn. */
 async function tour(page: Page, check: (name: string) => Promise<void>) {
   async function dialog(opener: string) {
-    await button(page, opener).click();
+    await press(page, opener);
     await check(opener);
     await button(page.getByRole('dialog'), 'Close').first().click();
   }
@@ -41,25 +38,25 @@ async function tour(page: Page, check: (name: string) => Promise<void>) {
       : 'Preview time: Now',
   );
 
-  await openDish(page, LONG_NAME);
-  await button(page, 'More about choice 1').click();
+  await editDish(page, LONG_NAME);
+  await press(page, 'More about choice 1');
   await field(page, 'Price (EUR)').fill('');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await check('dish');
   await field(page, 'Price (EUR)').fill('24.50');
-  await button(page, 'Back').click();
+  await press(page, 'Back');
 
-  await openTab(page, 'Categories');
+  await openPart(page, 'Categories');
   await check('categories');
   await dialog('Edit Mains');
   await dialog('Delete Mains');
-  await openTab(page, 'Time slots');
+  await openPart(page, 'Time slots');
   await check('slots');
   await dialog('Edit Late');
-  await openTab(page, 'Translations');
+  await openPart(page, 'Translations');
   await field(page, 'Category: Mains').fill('الأطباق');
   await check('translations');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(button(page, 'Save')).toBeHidden();
 
   await page.goto('/app/languages');
@@ -69,11 +66,7 @@ async function tour(page: Page, check: (name: string) => Promise<void>) {
   await dialog('Edit العربية');
 }
 
-for (const [name, viewport, css] of [
-  ['at a desk', TABLET, ''],
-  ['at 320 px', { width: 320, height: 640 }, ''],
-  ['with 200% text', PHONE, DOUBLED_TEXT],
-] as const)
+for (const { name, viewport, css } of VIEWING_CONDITIONS)
   test(`the editor meets WCAG 2.2 AA and fits ${name}`, async ({
     restaurant,
     staffPage,
@@ -84,8 +77,7 @@ for (const [name, viewport, css] of [
     await tour(page, (screen) =>
       test.step(screen, async () => {
         if (css) await page.addStyleTag({ content: css });
-        await expectAccessible(page);
-        expect(await cutOff(page)).toEqual([]);
+        await expectAccessibleAndWhole(page);
       }),
     );
   });

@@ -1,7 +1,15 @@
 import { addCategory, addSlot, listed } from '../server/src/testing/menu';
 import { expect, test } from './support/fixtures';
-import { dishRow, dishRows, field, openTab, pick } from './support/menu-editor';
-import { button, fill, press, signInByCode, tab } from './support/steps';
+import { dishRow, dishRows, openPart } from './support/menu-editor';
+import { addLanguage } from './support/seeding';
+import {
+  field,
+  fill,
+  openTab,
+  pick,
+  press,
+  signInByCode,
+} from './support/steps';
 
 test.describe('on a new install', () => {
   test.use({ serverEnv: { OWNER_EMAILS: '' } });
@@ -16,7 +24,7 @@ test.describe('on a new install', () => {
     await pick(page, 'Currency', 'AUD · Australian Dollar');
     await press(page, 'Create restaurant');
     await expect(page.getByRole('heading', { name: 'Tables' })).toBeVisible();
-    await tab(page, 'Menu');
+    await openTab(page, 'Menu');
     await expect(
       page.getByText('No dishes yet — add your first'),
     ).toBeVisible();
@@ -33,9 +41,7 @@ test.describe('on a Friday at 12:30 in Los Angeles', () => {
     restaurant: { owner, addDish },
     staffPage,
   }) => {
-    await owner.call('POST /languages', {
-      body: { code: 'es', name: 'Español' },
-    });
+    await addLanguage(owner, 'es');
     const { id } = await addSlot(owner, 'Brunch', '09:00', '12:00', [6]);
     await addDish('Waffles', 800, {
       names: { en: 'Waffles', es: 'Gofres' },
@@ -54,23 +60,21 @@ test.describe('on a Friday at 12:30 in Los Angeles', () => {
     await expect(dishRow(page, 'Cake')).toContainText('Sold out');
     await expect(preview).toContainText('Nothing available right now');
 
-    await button(page, 'Preview time: Now').click();
-    await button(page, 'Sat').click();
+    await press(page, 'Preview time: Now', 'Sat');
     await field(page, 'Time at the restaurant').fill('9.30');
-    await button(page, 'Show this time').click();
+    await press(page, 'Show this time');
     await expect(dishRow(page, 'Waffles')).toContainText('Shown');
     await pick(page, 'Preview language', 'Español');
     await expect(preview).toContainText('Gofres');
 
-    await button(page, 'Hidden then · 1').click();
+    await press(page, 'Hidden then · 1');
     await expect(dishRows(page)).toHaveText([/Cake/]);
     await page
       .getByRole('searchbox', { name: 'Search dishes' })
       .first()
       .fill('GOFRES');
     await expect(page.getByText('No dish matches')).toBeVisible();
-    await button(page, 'Show all').click();
-    await button(page, 'Untranslated · 1').click();
+    await press(page, 'Show all', 'Untranslated · 1');
     await expect(dishRows(page)).toHaveText([/Cake/]);
   });
 });
@@ -86,26 +90,22 @@ test('categories and dishes are reordered, edited, duplicated and deleted', asyn
   const page = await staffPage(owner);
   const dialog = page.getByRole('dialog');
 
-  await button(page, 'Reorder Mains').click();
+  await press(page, 'Reorder Mains');
   await page.getByRole('radio', { name: /^Stew/ }).click();
-  await button(page, 'Move to the top').click();
-  await button(page, 'Save order').click();
+  await press(page, 'Move to the top', 'Save order');
   await expect(dishRows(page)).toHaveText([/Stew/, /Soup/, /Pie/, /Tea/]);
 
-  await openTab(page, 'Categories');
-  await button(page, 'Reorder').click();
-  await button(page, 'Move down').click();
-  await button(page, 'Save order').click();
-  await button(page, 'Edit Drinks').click();
+  await openPart(page, 'Categories');
+  await press(page, 'Reorder', 'Move down', 'Save order', 'Edit Drinks');
   await field(page, 'Kitchen station').fill('Bar');
-  await button(dialog, 'Save').click();
-  await button(page, 'Duplicate Drinks').click();
-  await button(dialog, 'Save').click();
+  await press(dialog, 'Save');
+  await press(page, 'Duplicate Drinks');
+  await press(dialog, 'Save');
   await expect(page.getByText('1 dish · Bar')).toHaveCount(2);
 
-  await button(page, 'Delete Drinks').click();
+  await press(page, 'Delete Drinks');
   await pick(page, 'Its dishes', 'Move to Mains');
-  await button(page, 'Delete category').click();
+  await press(page, 'Delete category');
   await expect(dialog).toBeHidden();
   expect(await listed(owner)).toEqual(['Tea', 'Stew', 'Soup', 'Pie', 'Tea']);
 });
@@ -121,13 +121,15 @@ test('a slot in use cannot be deleted, and the refusal names its dishes', async 
     page.getByRole('img', { name: 'Fri · 22:00–02:00 next day' }),
   ).toBeVisible();
 
-  await button(page, 'Duplicate Late').click();
-  await button(page, 'Save').click();
-  await button(page, 'Delete Late (copy)').click();
-  await button(page, 'Delete time slot').click();
+  await press(
+    page,
+    'Duplicate Late',
+    'Save',
+    'Delete Late (copy)',
+    'Delete time slot',
+  );
   await expect(page.getByText('Late (copy)')).toHaveCount(0);
 
-  await button(page, 'Delete Late').click();
-  await button(page, 'Delete time slot').click();
+  await press(page, 'Delete Late', 'Delete time slot');
   await expect(page.getByText('Late is still used by Kebab')).toBeVisible();
 });

@@ -1,23 +1,21 @@
 import type { Locator } from '@playwright/test';
-import { cartLines, openTab } from './support/cart';
+import { cartLines } from './support/cart';
 import { expect, test } from './support/fixtures';
 import {
-  addLongMenu,
   dishList,
   expectDishes,
   goToCategory,
   menuRow,
   topOf,
 } from './support/guest-menu';
-import { button, press } from './support/steps';
+import { addLanguage, addLongMenu } from './support/seeding';
+import { button, openTab, press } from './support/steps';
 
 test('acceptance check 6: a dish with no translation shows in the default language', async ({
   restaurant,
   guestPage,
 }) => {
-  await restaurant.owner.call('POST /languages', {
-    body: { code: 'ja', name: '日本語' },
-  });
+  await addLanguage(restaurant.owner, 'ja');
   await restaurant.addDish('Soup', 500, {
     names: { en: 'Soup', ja: 'スープ' },
   });
@@ -34,7 +32,7 @@ test('a language switch keeps the cart and the place, and is remembered', async 
   guestPage,
 }) => {
   await addLongMenu(restaurant);
-  const page = await guestPage(await restaurant.addTable());
+  const page = await guestPage();
   await expect(dishList(page)).toBeVisible();
   await goToCategory(page, 'Desserts');
   await press(page, 'Add Desserts 1');
@@ -70,9 +68,7 @@ test('an Arabic menu is mirrored, and keeps a Latin name and its numbers in read
   restaurant,
   guestPage,
 }) => {
-  await restaurant.owner.call('POST /languages', {
-    body: { code: 'ar', name: 'العربية' },
-  });
+  await addLanguage(restaurant.owner, 'ar');
   await restaurant.addDish('7UP 330ml', 350);
   const page = await guestPage(await restaurant.addTable(), { locale: 'ar' });
   const row = menuRow(page);

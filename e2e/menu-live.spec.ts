@@ -1,9 +1,7 @@
 import { addSlot, group } from '../server/src/testing/menu';
 import { order } from '../server/src/testing/restaurant';
-import { expectText } from './support/cart';
 import { expect, test } from './support/fixtures';
 import {
-  addLongMenu,
   dishList,
   expectDishes,
   goToCategory,
@@ -11,7 +9,8 @@ import {
   openDish,
   topOf,
 } from './support/guest-menu';
-import { button, press } from './support/steps';
+import { addLongMenu, addStockedDish } from './support/seeding';
+import { button, expectText, press } from './support/steps';
 
 test.describe('time slots', () => {
   test.use({ serverTime: '2027-01-15T12:00:00Z' });
@@ -23,7 +22,7 @@ test.describe('time slots', () => {
     const slot = await addSlot(restaurant.owner, 'Breakfast', '07:00', '11:00');
     await restaurant.addDish('Eggs', 600, { timeSlotIds: [slot.id] });
     await restaurant.addDish('Coffee', 300);
-    await expectDishes(await guestPage(await restaurant.addTable()), 'Coffee');
+    await expectDishes(await guestPage(), 'Coffee');
   });
 
   test('an open menu follows a slot as it ends and the next one starts', async ({
@@ -76,14 +75,9 @@ test('acceptance check 9: a dish leaves the menu when its last unit of stock is 
   restaurant,
   guestPage,
 }) => {
-  const stock = await restaurant.owner.call('POST /stock-items', {
-    body: { name: 'Trout', unit: 'piece', qty: 1, reorderLevel: 0 },
-  });
-  const trout = await restaurant.addDish('Trout', 1800, {
-    stockLinks: [{ stockItemId: stock.id, qtyPerServing: 1 }],
-  });
+  const trout = await addStockedDish(restaurant, 'Trout', 1);
   await restaurant.addDish('Soup', 500);
-  const page = await guestPage(await restaurant.addTable());
+  const page = await guestPage();
   await expectDishes(page, 'Trout', 'Soup');
 
   const { items } = await order(await restaurant.seatGuest(), trout);
@@ -111,7 +105,7 @@ test('a sold-out topping goes alone, and a required group with no choice left hi
           body: { available: false },
         });
   }
-  const page = await guestPage(await restaurant.addTable());
+  const page = await guestPage();
   await openDish(page, 'Pizza');
   const olives = page.getByRole('checkbox', { name: 'Olives' });
   await olives.click();
@@ -138,7 +132,7 @@ test('dishes sell out, return and change price with no jump in the list', async 
     name: string,
     body: { available?: boolean; priceMinor?: number },
   ) => restaurant.owner.call('PATCH /dishes/:id', { params: dish(name), body });
-  const page = await guestPage(await restaurant.addTable());
+  const page = await guestPage();
   await expect(dishList(page)).toBeVisible();
   await goToCategory(page, 'Desserts');
   await press(page, 'Add Desserts 2');
@@ -160,10 +154,9 @@ test('dishes sell out, return and change price with no jump in the list', async 
 test('offline, the menu stays and tells its age, then catches up', async ({
   restaurant,
   guestPage,
-  network,
+  wifi,
 }) => {
   await restaurant.addDish('Soup', 500);
-  const wifi = await network();
   const page = await guestPage(await restaurant.addTable(), { via: wifi });
   await expectDishes(page, 'Soup');
 

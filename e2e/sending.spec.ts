@@ -1,12 +1,6 @@
-import {
-  cartLines,
-  expectText,
-  fillCart,
-  openTab,
-  orderCard,
-  sendButton,
-} from './support/cart';
+import { cartLines, fillCart, orderCard, sendButton } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { expectText, openTab, press } from './support/steps';
 
 const SEND = /^POST \/orders /;
 
@@ -19,7 +13,7 @@ test('acceptance check 10: in airplane mode the order is not sent and the cart i
   restaurant,
   guestPage,
 }) => {
-  const guest = await guestPage(await restaurant.addTable());
+  const guest = await guestPage();
   await fillCart(guest, 'Soup');
   await guest.context().setOffline(true);
   await sendButton(guest).click();
@@ -39,13 +33,12 @@ test('acceptance check 10: in airplane mode the order is not sent and the cart i
 test('a double tap and a lost reply each make one ticket, and ordering again makes another', async ({
   restaurant,
   guestPage,
-  network,
+  wifi,
 }) => {
   const tickets = async () =>
     (await restaurant.owner.call('GET /order-items')).map(
       (item) => item.orderNumber,
     );
-  const wifi = await network();
   const guest = await guestPage(await restaurant.addTable(), { via: wifi });
 
   await fillCart(guest, 'Soup');
@@ -69,7 +62,7 @@ test('a double tap and a lost reply each make one ticket, and ordering again mak
   // Without a socket nothing settles by itself, so the retry is the guest's own.
   await guest.routeWebSocket(/\/live/, (socket) => socket.close());
   await guest.goto('/guest/cart');
-  await guest.getByRole('button', { name: 'Try again' }).click();
+  await press(guest, 'Try again');
   await expect(orderCard(guest, 2)).toBeVisible();
   expect(await tickets()).toEqual([1, 2]);
 
@@ -82,9 +75,8 @@ test('a double tap and a lost reply each make one ticket, and ordering again mak
 test('an unconfirmed order is confirmed by itself when the network returns', async ({
   restaurant,
   guestPage,
-  network,
+  wifi,
 }) => {
-  const wifi = await network();
   const guest = await guestPage(await restaurant.addTable(), { via: wifi });
   await fillCart(guest, 'Soup');
   void wifi.loseReplyTo(SEND);
@@ -101,7 +93,7 @@ test('a request that never arrived is reported, and cannot arrive late', async (
   guestPage,
   server,
 }) => {
-  const guest = await guestPage(await restaurant.addTable());
+  const guest = await guestPage();
   await fillCart(guest, 'Soup');
   await guest.route('**/orders', (route) => route.abort());
   const held = guest.waitForRequest('**/orders');
@@ -119,11 +111,8 @@ test('a request that never arrived is reported, and cannot arrive late', async (
   await expect(sendButton(guest)).toBeEnabled();
 });
 
-test('two tabs share one cart and send it once', async ({
-  restaurant,
-  guestPage,
-}) => {
-  const first = await guestPage(await restaurant.addTable());
+test('two tabs share one cart and send it once', async ({ guestPage }) => {
+  const first = await guestPage();
   await fillCart(first, 'Soup');
   const second = await first.context().newPage();
   await second.goto('/guest/menu');
@@ -140,7 +129,7 @@ test('while ordering is paused the cart shows the message and waits', async ({
   restaurant,
   guestPage,
 }) => {
-  const guest = await guestPage(await restaurant.addTable());
+  const guest = await guestPage();
   await fillCart(guest, 'Soup');
   const pause = (paused: boolean) =>
     restaurant.owner.call('PUT /restaurant/ordering', {

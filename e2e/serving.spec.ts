@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { expectText } from './support/steps';
 
 test('the app loads over plain http, within its content policy', async ({
   staffPage,
@@ -7,18 +8,24 @@ test('the app loads over plain http, within its content policy', async ({
   await expect(page).toHaveURL(/\/app\/kitchen/);
   expect(await page.evaluate(() => window.isSecureContext)).toBe(false);
 
-  const blocked = await page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        new ReportingObserver(
-          (reports) => resolve(reports.map(({ body }) => body.toJSON())),
-          { types: ['csp-violation'], buffered: true },
-        ).observe();
-        setTimeout(() => resolve([]), 500);
-      }),
-  );
+  await expectText(page, 'Queue clear');
+
+  await page.evaluate(() => {
+    window.blocked = [];
+    new ReportingObserver(
+      (reports) =>
+        window.blocked.push(...reports.map(({ body }) => body.blockedURL)),
+      { types: ['csp-violation'], buffered: true },
+    ).observe();
+    // Reports come in order, so once this one is in, so are all of the app's.
+    document.head.append(
+      Object.assign(document.createElement('script'), { src: 'data:,' }),
+    );
+  });
   // zod tries `eval` once, and does without it when refused.
-  expect(blocked.filter(({ blockedURL }) => blockedURL !== 'eval')).toEqual([]);
+  const blocked = () =>
+    page.evaluate(() => window.blocked.filter((url) => url !== 'eval'));
+  await expect.poll(blocked).toEqual(['data']);
 });
 
 test('a restart keeps the data, the port and the clock', async ({

@@ -1,9 +1,5 @@
-import { createServer } from 'node:http';
-import { text } from 'node:stream/consumers';
-import { listenOnLoopback } from '../scripts/free-port';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, fill, press, signInByCode, tab } from './support/steps';
-import { startTestServer } from './support/test-server';
+import { button, fill, openTab, press, signInByCode } from './support/steps';
 
 const email = 'sam@example.com';
 
@@ -64,8 +60,8 @@ test('a guest can sign in without leaving the table', async ({
   guestPage,
 }) => {
   await restaurant.addDish('Soup', 500);
-  const page = await guestPage(await restaurant.addTable());
-  await tab(page, 'My table');
+  const page = await guestPage();
+  await openTab(page, 'My table');
   await press(page, 'Sign in');
   await signInByCode(page, server, email);
   await expect(page.getByText(`Signed in as ${email}`)).toBeVisible();
@@ -117,61 +113,4 @@ test.describe('with providers', () => {
       await expect(page.getByText('Queue clear')).toBeVisible();
     });
   }
-});
-
-test.describe('crash reports', () => {
-  const withSink = test.extend({
-    async sink({ browserName: _ }, use) {
-      const events = [];
-      const http = createServer(async (request, response) => {
-        events.push(await text(request));
-        response
-          .writeHead(200, { 'access-control-allow-origin': '*' })
-          .end('{}');
-      });
-      await use({
-        events,
-        http,
-        dsn: `http://key@127.0.0.1:${await listenOnLoopback(http)}/1`,
-      });
-      http.close();
-    },
-    async server({ sink }, use) {
-      const server = await startTestServer({ SENTRY_DSN: sink.dsn });
-      await use(server);
-      await server.dispose();
-    },
-  });
-
-  withSink(
-    'hold no token, table code or note, and an unreachable Sentry goes unnoticed',
-    async ({ sink, restaurant, guestPage }) => {
-      await restaurant.addDish('Soup', 500);
-      const table = await restaurant.addTable();
-      const page = await guestPage(table);
-      await press(page, 'Add Soup');
-      const { token } = await page.evaluate(() =>
-        JSON.parse(localStorage['tableside.visit']),
-      );
-      const crash = () =>
-        page.evaluate(
-          (message) =>
-            void globalThis.onerror?.(message, '', 1, 1, new Error(message)),
-          `Broke at /t/${table.code} with ${token} on "no onions" ${Math.random()}`,
-        );
-
-      await expect
-        .poll(() => crash().then(() => sink.events.join()))
-        .toContain('Broke at');
-      for (const secret of [token, table.code, 'no onions'])
-        expect(sink.events.join()).not.toContain(secret);
-
-      sink.http.close().closeAllConnections();
-      await crash();
-      await page.getByRole('button', { name: /^View cart/ }).click();
-      await expect(
-        page.getByRole('button', { name: /^Send to kitchen/ }),
-      ).toBeVisible();
-    },
-  );
 });

@@ -1,23 +1,15 @@
-import type { Page } from '@playwright/test';
 import { order } from '../server/src/testing/restaurant';
-import {
-  cartLines,
-  expectText,
-  fillCart,
-  openTab,
-  orderCard,
-  sendButton,
-} from './support/cart';
+import { payAndClose } from '../server/src/testing/shortcuts';
+import { cartLines, fillCart, orderCard, sendButton } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
-
-const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
+import { addTicket } from './support/seeding';
+import { button, expectText, openTab, press } from './support/steps';
 
 test('acceptance check 7: calling the waiter twice leaves one open request', async ({
   restaurant,
   guestPage,
 }) => {
-  const guest = await guestPage(await restaurant.addTable());
+  const guest = await guestPage();
   await openTab(guest, 'My table');
   for (let tap = 0; tap < 2; tap++) {
     const answered = guest.waitForResponse(
@@ -25,7 +17,7 @@ test('acceptance check 7: calling the waiter twice leaves one open request', asy
         reply.request().method() === 'POST' &&
         reply.url().endsWith('/requests'),
     );
-    await button(guest, 'Call waiter').click();
+    await press(guest, 'Call waiter');
     expect((await answered).ok()).toBe(true);
   }
   await expectText(guest, 'A waiter has been called');
@@ -61,10 +53,10 @@ test("a phone follows another phone's order live, and can order it again", async
   }
   await expectAccessible(guest);
 
-  await button(guest, 'Rate').click();
+  await press(guest, 'Rate');
   await expect(guest.getByRole('dialog')).toBeVisible();
   await guest.keyboard.press('Escape');
-  await button(guest, 'Order again').click();
+  await press(guest, 'Order again');
   await expect(cartLines(guest, 'Soup')).toBeVisible();
 });
 
@@ -72,12 +64,11 @@ test('asking for the bill is confirmed first, and stops ordering until the table
   restaurant,
   guestPage,
 }) => {
-  const friend = await restaurant.seatGuest();
-  await order(friend, await restaurant.addDish('Soup', 500));
+  const { guest: friend } = await addTicket(restaurant, 'Soup');
   const guest = await guestPage(friend.table);
   await fillCart(guest, 'Soup');
   await openTab(guest, 'My table');
-  await button(guest, 'Request bill').click();
+  await press(guest, 'Request bill');
   await expectText(guest, /Your cart has not been sent/);
   expect(await restaurant.owner.call('GET /requests')).toEqual([]);
   await guest
@@ -105,12 +96,7 @@ test('a phone whose Session has closed sends nothing, sees nothing of the next p
   await fillCart(guest, 'Soup');
 
   const [{ id }] = await owner.call('GET /sessions');
-  const bill = await owner.call('POST /bills', { body: { sessionId: id } });
-  await owner.call('POST /bills/:id/payments', {
-    params: { id: bill.id },
-    body: { method: 'cash', amountMinor: 0, totalMinor: 0 },
-  });
-  await owner.call('POST /sessions/:id/close', { params: { id } });
+  await payAndClose(owner, id);
   await expectText(guest, 'Your visit has ended');
   await expectText(guest, 'What was left in your cart was not ordered');
   await expectAccessible(guest);
@@ -123,7 +109,7 @@ test('a phone whose Session has closed sends nothing, sees nothing of the next p
   }
   expect((await owner.call('GET /sessions'))[0].phones).toHaveLength(1);
 
-  await button(guest, 'Join this table again').click();
+  await press(guest, 'Join this table again');
   await openTab(guest, 'Cart');
   await expectText(guest, 'Your cart is empty');
 });

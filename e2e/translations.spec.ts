@@ -1,7 +1,8 @@
 import { group } from '../server/src/testing/menu';
 import { expect, test } from './support/fixtures';
-import { field, openTab, pick } from './support/menu-editor';
-import { button } from './support/steps';
+import { openPart } from './support/menu-editor';
+import { addLanguage } from './support/seeding';
+import { button, field, pick, press } from './support/steps';
 
 test('a language that the app does not ship is added and translated, buttons included', async ({
   restaurant,
@@ -13,17 +14,15 @@ test('a language that the app does not ship is added and translated, buttons inc
       optionGroups: [group('Size', 0, 1, 'Large')],
     });
   const page = await staffPage(restaurant.owner, { path: '/app/languages' });
-  await button(page, 'Add language').click();
+  await press(page, 'Add language');
   await pick(page, 'Common languages', 'Italian · Italiano');
-  await button(page, 'Add').click();
-  await button(page, 'Translate Italiano').click();
+  await press(page, 'Add', 'Translate Italiano');
 
-  await button(page, 'Menu').click();
-  await page.getByRole('button', { name: /^Missing/ }).click();
+  await press(page, 'Menu', /^Missing/);
   await expect(page.getByText('Choice · Tea and 1 other')).toBeVisible();
   await field(page, 'Dish: Tea').fill('Tè');
   await field(page, 'Choice: Large').fill('Grande');
-  await button(page, 'Buttons and allergens').click();
+  await press(page, 'Buttons and allergens');
   await page
     .getByRole('searchbox', { name: 'Search texts' })
     .fill('common.table');
@@ -31,9 +30,9 @@ test('a language that the app does not ship is added and translated, buttons inc
   await expect(page.getByText('Keep %{label} as it is')).toBeVisible();
   await field(page, 'App text: Table %{label}').fill('Tavolo %{label}');
 
-  await openTab(page, 'Categories');
+  await openPart(page, 'Categories');
   await expect(page.getByText('3 unsaved translations')).toBeVisible();
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Translations saved')).toBeVisible();
 
   const guest = await guestPage(await restaurant.addTable('7'), {
@@ -51,9 +50,7 @@ test('two translators do not overwrite each other unawares', async ({
   restaurant: { owner, addDish },
   staffPage,
 }) => {
-  await owner.call('POST /languages', {
-    body: { code: 'es', name: 'Español' },
-  });
+  await addLanguage(owner, 'es');
   const { id } = await addDish('Juice', 300);
   const page = await staffPage(owner, { path: '/app/menu?tab=translations' });
   await expect(button(page, 'Missing · 2')).toBeVisible();
@@ -64,8 +61,7 @@ test('two translators do not overwrite each other unawares', async ({
   });
   await expect(page.getByText('Someone else has saved “Jugo”')).toBeVisible();
 
-  await button(page, 'Save').click();
-  await button(page, 'Replace theirs').click();
+  await press(page, 'Save', 'Replace theirs');
   await expect(page.getByText('Translations saved')).toBeVisible();
   await expect(button(page, 'Missing · 1')).toBeVisible();
   expect(await owner.call('GET /dishes')).toMatchObject([
@@ -84,30 +80,32 @@ test('a language is renamed, switched off, made the default, and the old one del
   const page = await staffPage(owner, { path: '/app/languages' });
   const rows = page.getByTestId('language-row');
 
-  await button(page, 'Add language').click();
+  await press(page, 'Add language');
   await field(page, 'Code').fill('ES');
   await field(page, 'Name').fill('Castellano');
-  await button(page, 'Add').click();
+  await press(page, 'Add');
   await expect(
     page.getByText('The language es has already been added.'),
   ).toBeVisible();
-  await button(page, 'Cancel').click();
-  await button(page, 'Discard').click();
+  await press(page, 'Cancel', 'Discard');
 
-  await button(page, 'Edit Spanish').click();
+  await press(page, 'Edit Spanish');
   await field(page, 'Name').fill('Español');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await page.getByRole('switch', { name: 'Offer Español to guests' }).click();
   await expect(rows.last()).toContainText(
     '2 texts missing · Hidden from guests',
   );
 
-  await button(page, 'Edit Español').click();
-  await button(page, 'Make default').click();
-  await button(page, 'Make it the default').click();
-  await button(page, 'Edit English').click();
-  await button(page, 'Delete').click();
-  await button(page, 'Delete language').click();
+  await press(
+    page,
+    'Edit Español',
+    'Make default',
+    'Make it the default',
+    'Edit English',
+    'Delete',
+    'Delete language',
+  );
   await expect(rows).toHaveText([/Español.*Default/]);
   expect((await owner.call('GET /dishes'))[0]?.names).toEqual({ es: 'Juice' });
 });

@@ -1,21 +1,21 @@
 import { order } from '../server/src/testing/restaurant';
 import { column, expectLive, expectQueue, tickets } from './support/board';
-import { expectText, sendButton } from './support/cart';
+import { sendCart } from './support/cart';
 import { expect, expectAccessible, PHONE, test } from './support/fixtures';
-import { button } from './support/steps';
+import { addTicket } from './support/seeding';
+import { button, expectText, press } from './support/steps';
 
 const FLOOR = { path: '/app/floor', viewport: PHONE };
 
 test('calls, bill requests and ready food are cleared from the board, offline too', async ({
   restaurant,
   staffPage,
-  network,
+  wifi,
 }) => {
   const guest = await restaurant.seatGuest(
     await restaurant.addTable('Terrace 2'),
   );
   const { items } = await order(guest, await restaurant.addDish('Soup', 500));
-  const wifi = await network();
   const waiter = await staffPage('waiter', { via: wifi, viewport: PHONE });
   await expectLive(waiter);
   await restaurant.advance(items[0], 'ready');
@@ -33,8 +33,11 @@ test('calls, bill requests and ready food are cleared from the board, offline to
   await expect.poll(open).toMatchObject([{ type: 'bill' }]);
 
   wifi.drop();
-  await button(waiter, 'Acknowledge: Bill requested, Terrace 2').click();
-  await button(waiter, 'Served 1 × Soup').click();
+  await press(
+    waiter,
+    'Acknowledge: Bill requested, Terrace 2',
+    'Served 1 × Soup',
+  );
   await expect(requests).toHaveCount(0);
   await expectText(waiter, '2 taps saved on this device');
   wifi.restore();
@@ -47,14 +50,11 @@ test('a cancellation that comes too late is reported, and the item keeps cooking
   restaurant,
   staffPage,
 }) => {
-  const { items } = await order(
-    await restaurant.seatGuest(),
-    await restaurant.addDish('Soup', 500),
-  );
+  const { items } = await addTicket(restaurant, 'Soup');
   const waiter = await staffPage('waiter');
-  await button(waiter, 'Cancel 1 × Soup').click();
+  await press(waiter, 'Cancel 1 × Soup');
   await restaurant.advance(items[0], 'preparing');
-  await button(waiter, 'Cancel item').click();
+  await press(waiter, 'Cancel item');
   await expectText(
     waiter,
     'This item is preparing, so it cannot be marked cancelled.',
@@ -69,10 +69,8 @@ test('a waiter orders for a free table through the same menu and cart', async ({
   await restaurant.addDish('Soup', 500);
   await restaurant.addTable('7');
   const waiter = await staffPage('waiter', FLOOR);
-  await button(waiter, 'Order for Table 7').click();
-  await button(waiter, 'Add Soup').click();
-  await waiter.getByRole('button', { name: /^View cart/ }).click();
-  await sendButton(waiter).click();
+  await press(waiter, 'Order for Table 7', 'Add Soup');
+  await sendCart(waiter);
 
   await expect(waiter.getByTestId('floor-table')).toContainText(
     '0 phones · €5.00',
@@ -102,8 +100,7 @@ test('a table moved from 6 to 7 keeps its items and timers, and makes no new tic
   await expect(tickets(chef)).toContainText('Table 6 #1');
 
   const waiter = await staffPage('waiter', FLOOR);
-  await button(waiter, 'Options for Table 6').click();
-  await button(waiter, 'Move table').click();
+  await press(waiter, 'Options for Table 6', 'Move table');
   await expect(waiter.getByRole('radio')).toHaveText(['Table 7']);
   await waiter.getByRole('radio').click();
 
@@ -126,17 +123,16 @@ test('a waiter reopens a table that asked for the bill, and removes one of its p
   await expect(waiter.getByTestId('floor-table')).toContainText(
     /2 phones.*Wants bill/,
   );
-  await button(waiter, 'Options for Table T1').click();
+  await press(waiter, 'Options for Table T1');
   await expectText(waiter, 'Nothing has been ordered yet.');
   await expectAccessible(waiter);
 
-  await button(waiter, 'Reopen for orders').click();
+  await press(waiter, 'Reopen for orders');
   await expect(button(waiter, 'Reopen for orders')).toHaveCount(0);
   await order(guest, soup);
   await expect(waiter.getByRole('dialog')).toContainText('1 × Soup');
 
-  await button(waiter, 'Remove Phone 2').click();
-  await button(waiter, 'Remove phone').click();
+  await press(waiter, 'Remove Phone 2', 'Remove phone');
   await expect(button(waiter, 'Remove Phone 2')).toHaveCount(0);
   await expect
     .poll(async () => (await stranger.attempt('GET /menu')).status)

@@ -1,23 +1,24 @@
 import { payInCash } from '../server/src/testing/shortcuts';
+import { sendButton, sendCart } from './support/cart';
 import { expect, test } from './support/fixtures';
-import { button, press, tab } from './support/steps';
+import { button, openTab, press } from './support/steps';
 
 test('the browser’s Back and a reload on any page keep a guest at their table', async ({
   restaurant,
   guestPage,
 }) => {
   await restaurant.addDish('Soup', 500);
-  const guest = await guestPage(await restaurant.addTable());
+  const guest = await guestPage();
   await expect(guest).toHaveURL(/guest\/menu/);
-  await guest.getByRole('button', { name: /^Soup/ }).click();
+  await press(guest, /^Soup/);
   await expect(guest.getByLabel('Special request')).toBeVisible();
   await guest.goBack();
-  await guest.getByRole('button', { name: /^Soup/ }).click();
+  await press(guest, /^Soup/);
   await guest.reload();
-  await guest.getByRole('button', { name: /^Add ·/ }).click();
-  await tab(guest, 'Cart');
+  await press(guest, /^Add ·/);
+  await openTab(guest, 'Cart');
   await guest.reload();
-  await guest.getByRole('button', { name: /^Send to kitchen/ }).click();
+  await sendButton(guest).click();
   await expect(guest.getByText('1 × Soup')).toBeVisible();
   await expect(guest).toHaveURL(/guest\/table/);
   await guest.reload();
@@ -43,8 +44,7 @@ test('scanning another table’s code orders for that table, and the first cart 
   await guest.goto(`/t/${second.code}`);
   await expect(guest).toHaveURL(/guest\/menu/);
   await press(guest, 'Add Soup');
-  await guest.getByRole('button', { name: /^View cart/ }).click();
-  await guest.getByRole('button', { name: /^Send to kitchen/ }).click();
+  await sendCart(guest);
   await expect(guest.getByText('1 × Soup')).toBeVisible();
   expect(await restaurant.owner.call('GET /order-items')).toMatchObject([
     { tableLabel: '2', qty: 1 },

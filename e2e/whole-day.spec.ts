@@ -1,6 +1,6 @@
-import { sendButton } from './support/cart';
+import { sendCart } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, fill, press, tab } from './support/steps';
+import { button, fill, openTab, press } from './support/steps';
 
 test.use({
   serverTime: '2027-01-15T08:00:00Z',
@@ -12,14 +12,13 @@ async function save(page) {
   await expect(button(page, 'Save')).toHaveCount(0);
 }
 
-async function sendCart(page) {
-  await page.getByRole('button', { name: /^View cart/ }).click();
-  await sendButton(page).click();
+async function sendOrder(page) {
+  await sendCart(page);
   await expect(page.getByText(/is with the kitchen/).first()).toBeVisible();
 }
 
 async function requestBill(phone) {
-  await tab(phone, 'My table');
+  await openTab(phone, 'My table');
   await press(phone, 'Request bill');
   await press(phone.getByRole('dialog'), 'Request bill');
   await press(phone, 'View bill');
@@ -61,7 +60,7 @@ test('every role plays a whole day, and the dashboard agrees with sums worked ou
     await press(chef, ...lines.map((line) => `Start ${line}`));
     await server.passTime(minutes * 60_000);
     await press(chef, ...lines.map((line) => `Ready ${line}`));
-    await tab(waiter, 'Service');
+    await openTab(waiter, 'Service');
     await press(waiter, ...lines.map((line) => `Served ${line}`));
   }
 
@@ -100,11 +99,11 @@ test('every role plays a whole day, and the dashboard agrees with sums worked ou
 
   await test.step('lunch is ordered, served, discounted and paid in cash', async () => {
     await press(lunch, 'Add Soup', 'One more Soup', 'Add Tea');
-    await sendCart(lunch);
+    await sendOrder(lunch);
     await expect(manager.getByTestId('Open tables')).toHaveText(/tables1/);
     await cookAndServe(8, '2 × Soup', '1 × Tea');
     await requestBill(lunch);
-    await waiter.getByRole('button', { name: /^Acknowledge/ }).click();
+    await press(waiter, /^Acknowledge/);
 
     await press(till, 'Wants the bill', 'Discount');
     await fill(till, { 'Amount off': '1' });
@@ -142,13 +141,13 @@ test('every role plays a whole day, and the dashboard agrees with sums worked ou
 
   await test.step('dinner is ordered by the waiter, and paid by card on the phone', async () => {
     await server.setTime('2027-01-15T18:05:00Z');
-    await tab(waiter, 'Floor');
+    await openTab(waiter, 'Floor');
     await press(waiter, 'Order for Table 2', 'Add Soup');
-    await sendCart(waiter);
+    await sendOrder(waiter);
     await cookAndServe(20, '1 × Soup');
 
     const dinner = await guestPage(two);
-    await tab(dinner, 'My table');
+    await openTab(dinner, 'My table');
     await rate(dinner, 'Soup', 5);
     await requestBill(dinner);
     // 8.2% of 7.50 is 0.615, which rounds to 0.62.

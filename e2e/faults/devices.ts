@@ -9,10 +9,42 @@ import {
   persistStore,
   type KeyValueStorage,
 } from '../../app/src/store/persistence';
+import { EMPTY_CART } from '../../app/src/store/carts';
 import { createStore } from '../../app/src/store/store';
 
 export const CART = 'cart';
 const never = () => () => undefined;
+
+/** Connects as the app does, and watches one list of order items. */
+export function openList(
+  view: ItemView,
+  options: Omit<Parameters<typeof createConnection>[0], 'device'>,
+) {
+  let onWake = () => {};
+  const connection = createConnection({
+    ...options,
+    device: {
+      isOnline: () => true,
+      onNetworkChange: never,
+      onWake(listener) {
+        onWake = listener;
+        return never;
+      },
+    },
+  });
+  const list = new QueryObserver(
+    connection.queryClient,
+    connection.items.query(view),
+  );
+  const stops = [connection.start(), list.subscribe(never)];
+  return {
+    connection,
+    stops,
+    shown: () => list.getCurrentResult().data,
+    wake: () => onWake(),
+    quit: () => stops.forEach((stop) => stop()),
+  };
+}
 
 /** One run of the app. Once it has quit, whatever it still had under way cannot reach the disk. */
 function launch(
@@ -27,30 +59,16 @@ function launch(
     setItem: (key, value) =>
       alive ? Promise.resolve(void disk.set(key, value)) : new Promise(never),
   };
-  const connection = createConnection({
+  const app = openList(view, {
     serverUrl: `http://127.0.0.1:${port}`,
     token,
     WebSocket,
-    device: { isOnline: () => true, onNetworkChange: never, onWake: never },
     // Impatient, so that a short night holds many timeouts and reconnections.
     timeoutMs: 1500,
     timing: { silenceMs: 10_000, firstRetryMs: 100, longestRetryMs: 600 },
   });
-  const list = new QueryObserver(
-    connection.queryClient,
-    connection.items.query(view),
-  );
-  const stops = [connection.start(), list.subscribe(never)];
-  return {
-    connection,
-    storage,
-    stops,
-    shown: () => list.getCurrentResult().data,
-    quit(): void {
-      alive = false;
-      stops.forEach((stop) => stop());
-    },
-  };
+  app.stops.unshift(() => (alive = false));
+  return { ...app, storage };
 }
 
 async function restartable<App extends { quit: () => void }>(
@@ -82,6 +100,9 @@ export const guestPhone = (port: number, token: string) =>
     app.stops.push(sender.watch());
     return { ...app, store, sender };
   });
+
+export const cartOf = (phone: Awaited<ReturnType<typeof guestPhone>>) =>
+  phone.app.store.getState().carts[CART] ?? EMPTY_CART;
 
 export const kitchenScreen = (port: number, token: string | undefined) =>
   restartable((disk) => {

@@ -1,23 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
-import { lineFor } from '../../app/src/ordering/cart-lines';
-import { carts, EMPTY_CART } from '../../app/src/store/carts';
 import { openRestaurant } from '../../server/src/testing/restaurant';
 import { listedDishes } from '../../server/src/testing/shortcuts';
 import { startTcpProxy } from '../support/tcp-proxy';
 import { startTestServer } from '../support/test-server';
-import { CART, guestPhone, kitchenScreen } from './devices';
+import { cartOf, guestPhone, kitchenScreen } from './devices';
 import { dice } from './dice';
+import { startNight } from './night';
 
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const KILLS = Number(process.env.FAULT_KILLS ?? 5);
 const [TABLES, KITCHENS, GUEST_NETWORKS] = [50, 3, 10];
-const NEXT_STEP = {
-  new: 'preparing',
-  preparing: 'ready',
-  ready: 'served',
-  cancelled: 'dismissed',
-};
 /** In grams. The salmon runs out during the night; the rice does not. */
 const STOCK = { Rice: 9_000_000, Salmon: 125 * 8 * KILLS };
 const RECIPES = {
@@ -29,7 +22,6 @@ const RECIPES = {
 
 const times = (count, make) =>
   Promise.all(Array.from({ length: count }, (_, n) => make(n)));
-const cartOf = (phone) => phone.app.store.getState().carts[CART] ?? EMPTY_CART;
 
 async function furnish({ owner, addDish }) {
   const stockIds = {};
@@ -73,105 +65,15 @@ test(`no order is lost or doubled through a faulty network and ${KILLS} kills (s
     await Promise.all(networks.map((network) => network.close()));
   });
 
-  // Every line has a note of its own, by which it is traced from cart to database.
-  const [written, takenBack, acknowledged, outcomes] = [[], [], [], {}];
-  let serviceIsOn = true;
-
-  function orderSomething(phone, chance) {
-    const { lines, pending } = cartOf(phone);
-    const { store, sender } = phone.app;
-    if (!pending && !sender.state.get().sending) {
-      const added = Array.from(
-        { length: lines.length > 3 ? 0 : 1 + chance.below(3) },
-        () => {
-          const note = `line ${written.length}`;
-          written.push(note);
-          return lineFor(note, chance.pick(menu), {
-            note,
-            qty: 1 + chance.below(2),
-          });
-        },
-      );
-      takenBack.push(
-        ...lines.filter((line) => line.excluded).map(({ note }) => note),
-      );
-      store.dispatch(
-        carts.actions.linesChanged({
-          cartId: CART,
-          lines: [...lines.filter((line) => !line.excluded), ...added],
-        }),
-      );
-    }
-    if (chance.oneIn(3)) void sender.send();
-    void sender.send().then((result) => {
-      outcomes[result?.kind] = (outcomes[result?.kind] ?? 0) + 1;
-      if (result?.kind === 'sent') acknowledged.push(...result.order.items);
-    });
-  }
-
-  function tapSomething({ app }, chance) {
-    if (app.taps.state.get().waiting.length > 20) return;
-    for (const item of app
-      .shown()
-      ?.filter(() => chance.oneIn(4))
-      .slice(0, 8) ?? []) {
-      const to =
-        item.status === 'new' && chance.oneIn(10)
-          ? 'cancelled'
-          : NEXT_STEP[item.status];
-      app.taps.push({ id: item.id, to, subject: item.name });
-    }
-  }
-
-  async function keepBusy(device, act, chance, pauseMs) {
-    while (serviceIsOn) {
-      await sleep(chance.below(pauseMs));
-      if (chance.oneIn(25)) await device.restart();
-      else act(device, chance);
-    }
-  }
-
-  async function keepFailing(network, chance) {
-    const faults = [
-      network.cut,
-      network.drop,
-      network.blackhole,
-      () => network.delay(chance.below(400)),
-      () => network.loseReplyTo(/^(POST|PATCH) /),
-    ];
-    while (serviceIsOn) {
-      await sleep(chance.below(4000));
-      void chance.pick(faults)();
-      await sleep(chance.below(2000));
-      network.restore();
-    }
-  }
-
-  const activity = [
-    ...phones.map((phone, n) =>
-      keepBusy(phone, orderSomething, dice(SEED * 1000 + n), 8000),
-    ),
-    ...screens.map((screen, n) =>
-      keepBusy(screen, tapSomething, dice(SEED * 1000 + 100 + n), 300),
-    ),
-    ...networks.map((network, n) =>
-      keepFailing(network, dice(SEED * 1000 + 200 + n)),
-    ),
-  ];
+  const night = startNight(SEED, { menu, phones, screens, networks });
   const chance = dice(SEED);
   for (let kill = 0; kill < KILLS; kill++) {
     await sleep(1500 + chance.below(1500));
-    // The first answer of a rush shows that the server is in the middle of writing the rest.
-    const answered = acknowledged.length;
-    for (const phone of phones)
-      if (chance.oneIn(3)) orderSomething(phone, chance);
-    for (let ms = 0; acknowledged.length === answered && ms < 1000; ms++)
-      await sleep(1);
+    await night.startRush(chance);
     await server.kill();
     await server.restart();
   }
-  serviceIsOn = false;
-  await Promise.all(activity);
+  const { written, takenBack, acknowledged, outcomes } = await night.end();
 
   // Nobody touches anything from here on: the devices must recover by themselves.
   const { owner } = restaurant;

@@ -1,11 +1,12 @@
-import { QueryObserver } from '@tanstack/react-query';
 import { expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
-import { createConnection } from '../../app/src/live/connection';
 import { order } from '../../server/src/testing/restaurant';
 import { startRestaurant } from '../../server/src/testing/test-server';
+import { openList } from './devices';
 
-/** Stays open and keeps its heartbeat, but loses every other frame. */
+const SOON = { timeout: 20_000 };
+
+/** Stays open, but loses every frame except the heartbeat. */
 class ForgetfulSocket extends WebSocket {
   addEventListener(type, listener) {
     super.addEventListener(
@@ -18,38 +19,24 @@ class ForgetfulSocket extends WebSocket {
 }
 
 test.each([
-  ['the background refetch', { backgroundRefetchMs: 500 }, () => {}],
-  ['waking', { backgroundRefetchMs: 3_600_000 }, (wake) => wake()],
+  ['the background refetch', 500, () => {}],
+  ['waking', 3_600_000, (board) => board.wake()],
 ])(
   'an order whose event was lost appears through %s',
-  async (_, timing, nudge) => {
+  async (_, backgroundRefetchMs, nudge) => {
     const { server, hire, addDish, seatGuest } = await startRestaurant();
     const [tea, guest] = [await addDish('Tea', 300), await seatGuest()];
-    let wake;
-    const device = {
-      isOnline: () => true,
-      onNetworkChange: () => () => {},
-      onWake: (listener) => ((wake = listener), () => {}),
-    };
-    const connection = createConnection({
+    const board = openList('board', {
       serverUrl: server.url,
       token: (await hire('chef')).token,
       WebSocket: ForgetfulSocket,
-      device,
-      ...timing,
+      backgroundRefetchMs,
     });
-    const board = new QueryObserver(
-      connection.queryClient,
-      connection.items.query('board'),
-    );
-    onTestFinished(board.subscribe(() => {}));
-    onTestFinished(connection.start());
-    await expect.poll(connection.status.get, { timeout: 20_000 }).toBe('live');
+    onTestFinished(board.quit);
+    await expect.poll(board.connection.status.get, SOON).toBe('live');
 
     const { items } = await order(guest, tea);
-    nudge(wake);
-    await expect
-      .poll(() => board.getCurrentResult().data, { timeout: 20_000 })
-      .toEqual(items);
+    nudge(board);
+    await expect.poll(board.shown, SOON).toEqual(items);
   },
 );

@@ -5,6 +5,7 @@ import { openRestaurant, order } from '../../server/src/testing/restaurant';
 import { listedDishes } from '../../server/src/testing/shortcuts';
 import { listen } from '../../server/src/testing/socket';
 import { emptyDatabase } from '../../server/src/testing/test-server';
+import { addStockedDish } from '../support/seeding';
 import { startTestServer } from '../support/test-server';
 import { kitchenScreen } from './devices';
 
@@ -78,16 +79,10 @@ test('menus, revoked tokens and sign-in limits agree across processes', async ()
 });
 
 test('one key and one last portion stay single across processes', async () => {
-  const { on, owner, addDish, seatGuest, tea } = await cluster();
-  const stock = await owner.call('POST /stock-items', {
-    body: { name: 'Pie', unit: 'pc', qty: 1, reorderLevel: 0 },
-  });
-  const [pie, guest] = [
-    await addDish('Pie', 500, {
-      stockLinks: [{ stockItemId: stock.id, qtyPerServing: 1 }],
-    }),
-    await seatGuest(),
-  ];
+  const place = await cluster();
+  const { on, owner, seatGuest, tea } = place;
+  const pie = await addStockedDish(place, 'Pie', 1);
+  const guest = await seatGuest();
   const send = (n, { id }, key) =>
     on(n % 3, guest).attempt('POST /orders', {
       key,
@@ -130,6 +125,7 @@ test.each([
       }
     };
     await Promise.all([0, 1, 2, 3, 4, 5, 6, 7].map(rush));
+    expect(struck).toBeDefined();
     await struck;
 
     expect([201, 503, 'no answer']).toEqual(

@@ -1,26 +1,23 @@
-import { expect, type Page } from '@playwright/test';
-
-export const openTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+import type { Page } from '@playwright/test';
+import { button, openTab, press } from './steps';
 
 /** Adds dishes that need no choice from the menu, and opens the cart. */
 export async function fillCart(page: Page, ...dishes: string[]): Promise<void> {
   await openTab(page, 'Menu');
-  for (const dish of dishes)
-    await page
-      .getByRole('button', { name: `Add ${dish}`, exact: true })
-      .click();
+  await press(page, ...dishes.map((dish) => `Add ${dish}`));
   await openTab(page, 'Cart');
 }
 
-export const sendButton = (page: Page) =>
-  page.getByRole('button', { name: /^Send to kitchen/ });
+export const sendButton = (page: Page) => button(page, /^Send to kitchen/);
+
+/** From the menu, by the bar at its foot. */
+export async function sendCart(page: Page): Promise<void> {
+  await press(page, /^View cart/);
+  await sendButton(page).click();
+}
 
 export const cartLines = (page: Page, name?: string) =>
   page.getByRole('listitem', { name });
 
 export const orderCard = (page: Page, number: number) =>
   page.getByRole('group', { name: `Order ${number}`, exact: true });
-
-export const expectText = (page: Page, text: string | RegExp) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();

@@ -1,8 +1,11 @@
 import type { LaunchOptions } from '@playwright/test';
 import { findProgram } from '../../scripts/find-program';
 
+const LAN_HOST = 'tableside.test';
+
 /** Reaches loopback, but is to the browser what a restaurant's own network is: plain http, not a secure context. */
-export const LAN_HOST = 'tableside.test';
+export const lanUrl = ({ port }: { port: number }) =>
+  `http://${LAN_HOST}:${port}`;
 
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1280, height: 800 };

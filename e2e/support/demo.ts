@@ -1,7 +1,7 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 import type { Role } from '@tableside/core/roles';
 import { apiClient } from '../../server/src/testing/api-client';
-import { LAN_HOST } from './chromium';
+import { lanUrl } from './chromium';
 import { newDevice } from './devices';
 import { BUILT_COMMAND, startServerProcess } from './server-process';
 import { temporaryFolder } from './temporary-folder';
@@ -27,8 +27,6 @@ export async function startDemo(dir?: string) {
   }
 
   return {
-    url: server.url,
-    tableCode,
     signInAs,
     /** Opens the viewer's home on a new device. */
     async open(
@@ -39,7 +37,7 @@ export async function startDemo(dir?: string) {
       const isStaff = viewer !== 'guest' && viewer !== 'visitor';
       const token = isStaff ? (await signInAs(viewer)).token : undefined;
       const page = await newDevice(browser, {
-        baseURL: `http://${LAN_HOST}:${server.port}`,
+        baseURL: lanUrl(server),
         token,
         ...options,
       });

@@ -6,14 +6,17 @@ import {
 } from '@playwright/test';
 import type { Role } from '@tableside/core/roles';
 import type { ApiClient } from '../../server/src/testing/api-client';
-import { openRestaurant } from '../../server/src/testing/restaurant';
-import { LAN_HOST, TABLET } from './chromium';
+import {
+  openRestaurant,
+  type TestRestaurant,
+} from '../../server/src/testing/restaurant';
+import { lanUrl, TABLET } from './chromium';
 import { newDevice } from './devices';
 import { startTcpProxy, type TcpProxy } from './tcp-proxy';
 import { startTestServer, type TestServer } from './test-server';
 
 export { expect };
-export { expectAccessible } from './axe';
+export { expectAccessible } from './access';
 export { PHONE, TABLET } from './chromium';
 
 interface Options {
@@ -25,7 +28,7 @@ interface Options {
 }
 
 interface PageOptions extends BrowserContextOptions {
-  /** Sends this device's traffic through a proxy from `network()`. */
+  /** Sends this device's traffic through `wifi`. */
   via?: TcpProxy;
   /** Uses localhost, where the camera, wake lock and notifications exist. */
   secure?: boolean;
@@ -35,8 +38,9 @@ interface PageOptions extends BrowserContextOptions {
 interface Fixtures {
   server: TestServer;
   /** A restaurant that has been through Setup, with shortcuts for furnishing it by API. */
-  restaurant: Awaited<ReturnType<typeof openRestaurant>>;
-  network: () => Promise<TcpProxy>;
+  restaurant: TestRestaurant;
+  /** A network in front of the server that can be made to fail. */
+  wifi: TcpProxy;
   /** Opens a path on a new device. */
   openPage: (path: string, options?: PageOptions) => Promise<Page>;
   /** A tablet that is signed in: as a new holder of a role, or as an API client's person. */
@@ -44,8 +48,8 @@ interface Fixtures {
     who: Role | ApiClient,
     options?: PageOptions & { path?: string },
   ) => Promise<Page>;
-  /** A phone that has followed the table's QR code, once the app has taken over from the server's page. */
-  guestPage: (table: { code: string }, options?: PageOptions) => Promise<Page>;
+  /** A phone that has followed the QR code of this table, or of a new one, once the app has taken over from the server's page. */
+  guestPage: (table?: { code: string }, options?: PageOptions) => Promise<Page>;
 }
 
 export const test = base.extend<Options & Fixtures>({
@@ -62,26 +66,21 @@ export const test = base.extend<Options & Fixtures>({
     await server.dispose();
   },
 
-  baseURL: ({ server }, use) => use(`http://${LAN_HOST}:${server.port}`),
-
   restaurant: async ({ server, restaurantSettings }, use) =>
     use(await openRestaurant(server, restaurantSettings)),
 
-  async network({ server }, use) {
-    const proxies: TcpProxy[] = [];
-    await use(async () => {
-      const proxy = await startTcpProxy(server.port);
-      proxies.push(proxy);
-      return proxy;
-    });
-    await Promise.all(proxies.map((proxy) => proxy.close()));
+  async wifi({ server }, use) {
+    const proxy = await startTcpProxy(server.port);
+    await use(proxy);
+    await proxy.close();
   },
 
   async openPage({ browser, server }, use) {
     const pages: Page[] = [];
     const crashes: string[] = [];
     await use(async (path, { via, secure, ...options } = {}) => {
-      const baseURL = `http://${secure ? 'localhost' : LAN_HOST}:${(via ?? server).port}`;
+      const { port } = via ?? server;
+      const baseURL = secure ? `http://localhost:${port}` : lanUrl({ port });
       const page = await newDevice(browser, { baseURL, ...options });
       pages.push(page);
       page.on('pageerror', (error) =>
@@ -101,8 +100,9 @@ export const test = base.extend<Options & Fixtures>({
       return openPage(path, { viewport: TABLET, token, ...options });
     }),
 
-  guestPage: ({ openPage }, use) =>
-    use(async ({ code }, options) => {
+  guestPage: ({ openPage, restaurant }, use) =>
+    use(async (table, options) => {
+      const { code } = table ?? (await restaurant.addTable());
       const page = await openPage(`/t/${code}`, { hasTouch: true, ...options });
       await page.locator('#first-screen').waitFor({ state: 'detached' });
       return page;

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import type { TestRestaurant } from '../../server/src/testing/restaurant';
+
 import { press } from './steps';
 
 export const dishList = (page: Page) => page.getByTestId('dish-list');
@@ -28,28 +28,3 @@ export async function goToCategory(page: Page, name: string): Promise<void> {
 /** How far below the top of the window a dish stands. */
 export const topOf = async (page: Page, name: string) =>
   (await menuRow(page, name).boundingBox())?.y;
-
-/** Several screens of dishes, from "Starters 1" to "Drinks 8"; in Spanish, "Starters 1 (es)". */
-export async function addLongMenu({ owner, addDish }: TestRestaurant) {
-  await owner.call('POST /languages', {
-    body: { code: 'es', name: 'Español' },
-  });
-  const both = (en: string) => ({ en, es: `${en} (es)` });
-  const ids = new Map<string, string>();
-  for (const category of ['Starters', 'Grill', 'Desserts', 'Drinks']) {
-    const { id: categoryId } = await owner.call('POST /categories', {
-      body: { names: both(category) },
-    });
-    for (let number = 1; number <= 8; number++) {
-      const name = `${category} ${number}`;
-      const dish = await addDish(name, 450, {
-        categoryId,
-        names: both(name),
-        // Rows are taller in Spanish, so the same offset is another place.
-        descriptions: { en: 'Good', es: 'Muy bueno y casero. '.repeat(6) },
-      });
-      ids.set(name, dish.id);
-    }
-  }
-  return (name: string) => ({ id: ids.get(name) ?? name });
-}

@@ -34,14 +34,14 @@ export async function startTestServer(env: NodeJS.ProcessEnv, at?: string) {
   return {
     url,
     port,
-    dataDir: data.path,
+
     anyone: apiClient(url),
     output: () => running.output(),
     codeFor: (email: string) => running.codeFor(email),
     passTime,
     /** Sets the server's clock, which runs on from there. */
     setTime: (iso: string) => passTime(Date.parse(iso) - Date.now() - offsetMs),
-    stop: () => running.stop(),
+
     kill: () => running.stop('SIGKILL'),
     /** Stops the server if it is running, and starts it again. */
     async restart(): Promise<void> {
