@@ -2,8 +2,7 @@
 FROM node:22-bookworm AS build
 WORKDIR /source
 COPY . .
-RUN npm run build \
-  && npm pack --pack-destination /tmp \
+RUN npm pack --pack-destination /tmp \
   && npm install --global --prefix /opt/tableside /tmp/tableside-*.tgz
 
 FROM node:22-bookworm-slim
@@ -11,6 +10,7 @@ COPY --from=build /opt/tableside /opt/tableside
 RUN install --directory --owner node --group node /data
 USER node
 ENV PATH=/opt/tableside/bin:$PATH DATA_DIR=/data PORT=3000
+WORKDIR /data
 VOLUME /data
 EXPOSE 3000
 HEALTHCHECK --interval=15s --timeout=5s --start-period=30s \
