@@ -6,7 +6,7 @@ import fastify, {
   type FastifyInstance,
 } from 'fastify';
 import { LIMITS } from '@tableside/core/limits';
-import { MINUTE_MS } from '@tableside/core/local-time';
+import { MINUTE_MS } from '@tableside/core/durations';
 import { accountRoutes } from './accounts/routes';
 import { alertRoutes } from './alerts/routes';
 import { billingRoutes } from './billing/routes';

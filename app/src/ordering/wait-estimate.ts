@@ -1,7 +1,6 @@
 import type { OrderItem } from '@tableside/core/api';
+import { MINUTE_MS } from '@tableside/core/durations';
 import { isStillToCook } from '@tableside/core/item-status';
-
-const MINUTE_MS = 60_000;
 
 type Timed = Pick<OrderItem, 'status' | 'avgCookMin' | 'startedAt'>;
 

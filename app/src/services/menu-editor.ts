@@ -6,6 +6,7 @@ import type {
   Restaurant,
   TimeSlot,
 } from '@tableside/core/api';
+import { MINUTE_MS } from '@tableside/core/durations';
 import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useConnection } from '../live/hooks';
@@ -18,8 +19,6 @@ import {
   useRestaurant,
   useTimeSlots,
 } from './reads';
-
-const MINUTE_MS = 60_000;
 
 export interface EditableMenu {
   restaurant: Restaurant;
@@ -87,7 +86,7 @@ export const useAppTexts = () => useRead(keys.menuEditor, 'GET /app-texts');
 const DISHES = [keys.dishes, keys.menuEditor];
 const CATEGORIES = [keys.categories, ...DISHES];
 const SLOTS = [keys.timeSlots, keys.menuEditor];
-const EVERYTHING = [
+export const WHOLE_MENU = [
   keys.restaurant,
   keys.languages,
   keys.timeSlots,
@@ -140,8 +139,8 @@ export const useAddLanguage = () =>
 export const useEditLanguage = () =>
   useWrite('PATCH /languages/:code', [keys.languages]);
 export const useMakeDefaultLanguage = () =>
-  useWrite('POST /languages/:code/default', EVERYTHING);
+  useWrite('POST /languages/:code/default', WHOLE_MENU);
 export const useDeleteLanguage = () =>
-  useWrite('DELETE /languages/:code', EVERYTHING);
+  useWrite('DELETE /languages/:code', WHOLE_MENU);
 export const useSaveTranslations = () =>
-  useWrite('PATCH /languages/:code/texts', EVERYTHING);
+  useWrite('PATCH /languages/:code/texts', WHOLE_MENU);

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useConnection } from '../live/hooks';
 import { saveFile, uploadForm, type PickedFile } from '../platform/files';
-import { keys } from './query-keys';
+import { WHOLE_MENU } from './menu-editor';
 
 /** What the admin has overruled in how a file is read. */
 export interface ReadingChoices {
@@ -17,14 +17,6 @@ export interface MenuUpload {
   file: PickedFile;
   choices: ReadingChoices;
 }
-
-const CHANGED_BY_IMPORT = [
-  keys.dishes,
-  keys.categories,
-  keys.timeSlots,
-  keys.languages,
-  keys.menuEditor,
-];
 
 /** Sends a menu file, to preview it or to import it. `sent` is how much of it has left, from 0 to 1. */
 export function useImportMenu(dryRun: boolean) {
@@ -45,7 +37,7 @@ export function useImportMenu(dryRun: boolean) {
     },
     onSuccess() {
       if (dryRun) return;
-      for (const queryKey of CHANGED_BY_IMPORT)
+      for (const queryKey of WHOLE_MENU)
         void queryClient.invalidateQueries({ queryKey });
     },
   });

@@ -1,12 +1,10 @@
 // Time-zone arithmetic runs on the server only: phones' engines disagree about zones.
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 
 dayjs.extend(utc);
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 const DAY_STARTS_AT_HOUR = 4;
 
 interface Zone {

@@ -21,7 +21,7 @@ const HAS_EQUIVALENT = new RegExp(
 );
 const KATAKANA_TO_HIRAGANA = -0x60;
 
-/** The form in which texts are compared: no case, accents, width or kana kind. */
+/** The form in which texts are searched: no case, accents, width or kana kind. */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
@@ -33,6 +33,10 @@ export function foldText(text: string): string {
     )
     .normalize('NFC');
 }
+
+/** Two names are the same if these are. Accents count: "bò" is beef and "bơ" butter. */
+export const nameKey = (name = ''): string =>
+  name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
 
 /** A test that a folded text holds every word of the query, in any order. */
 export function searchFor(query: string): (folded: string) => boolean {

@@ -1,12 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import {
-  DAY_MS,
-  instantOf,
-  MINUTE_MS,
-  tradingDay,
-  tradingDayStart,
-} from './local-time';
+import { DAY_MS, MINUTE_MS } from './durations';
+import { instantOf, tradingDay, tradingDayStart } from './local-time';
 import { nextSlotChange, openSlots } from './slot-schedule';
 
 const CLOCK_CHANGES = [

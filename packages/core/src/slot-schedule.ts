@@ -1,9 +1,5 @@
-import {
-  advanceUntilClockChange,
-  DAY_MS,
-  MINUTE_MS,
-  wallClock,
-} from './local-time';
+import { DAY_MS, MINUTE_MS } from './durations';
+import { advanceUntilClockChange, wallClock } from './local-time';
 import { DAY_MINUTES, spansOf, type WeeklyHours } from './slots';
 
 /** A slot inside an hour that the clocks skip next opens a week later. */

@@ -5,6 +5,7 @@ export interface WeeklyHours {
   end: string;
 }
 
+export const DAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 export const DAY_MINUTES = 24 * 60;
 
 export interface DaySpan {

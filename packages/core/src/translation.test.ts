@@ -59,10 +59,12 @@ test.each(['', 'english', '__proto__', 'e', 'en--US'])(
 test.each([
   [['fr-CA', 'en'], 'fr'],
   [['pt'], 'pt-BR'],
+  [['zh-CN'], 'zh'],
+  [['zh-TW'], 'zh-Hant'],
   [['sw', 'EN-gb'], 'en'],
   [['sw', 'not a code', ''], undefined],
 ])('the wishes %j are met with %s', (wishes, lang) => {
-  expect(matchLang(wishes, ['en', 'fr', 'pt-BR'])).toBe(lang);
+  expect(matchLang(wishes, ['en', 'fr', 'pt-BR', 'zh', 'zh-Hant'])).toBe(lang);
 });
 
 test('the script decides the direction', () => {

@@ -12,12 +12,18 @@ export function canonicalLang(typed: string): string | undefined {
   }
 }
 
+/** Browsers name these regions without their script. */
+const TRADITIONAL_CHINESE = /^zh-(TW|HK|MO)$/;
+
 /** "zh-Hant-TW", then "zh-Hant", then "zh". */
 function withParents(lang: string): string[] {
   return lang
     .split('-')
     .map((_, dropped, parts) =>
       parts.slice(0, parts.length - dropped).join('-'),
+    )
+    .flatMap((code) =>
+      TRADITIONAL_CHINESE.test(code) ? [code, 'zh-Hant'] : code,
     );
 }
 

@@ -1,5 +1,5 @@
 import type { Account, Membership, SignedIn } from '@tableside/core/api';
-import { DAY_MS } from '@tableside/core/local-time';
+import { DAY_MS } from '@tableside/core/durations';
 import { homeRole } from '@tableside/core/roles';
 import type { Config } from '../config';
 import { newId } from '../db/columns';

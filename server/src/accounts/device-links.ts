@@ -1,5 +1,5 @@
 import type { SignedIn } from '@tableside/core/api';
-import { MINUTE_MS } from '@tableside/core/local-time';
+import { MINUTE_MS } from '@tableside/core/durations';
 import type { Config } from '../config';
 import { toIso } from '../db/columns';
 import type { SharedTx, Tx } from '../db/writer';

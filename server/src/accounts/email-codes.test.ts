@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { DAY_MS, MINUTE_MS } from '@tableside/core/local-time';
+import { DAY_MS, MINUTE_MS } from '@tableside/core/durations';
 import { openRestaurant, signIn } from '../testing/restaurant';
 import { startServer } from '../testing/test-server';
 

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { MINUTE_MS } from '@tableside/core/local-time';
+import { MINUTE_MS } from '@tableside/core/durations';
 import type { SharedTx } from '../db/writer';
 import {
   assertAttemptsLeft,

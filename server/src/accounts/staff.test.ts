@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { MINUTE_MS } from '@tableside/core/local-time';
+import { MINUTE_MS } from '@tableside/core/durations';
 import { apiClient } from '../testing/api-client';
 import { openRestaurant, signIn } from '../testing/restaurant';
 import { listen } from '../testing/socket';

@@ -1,5 +1,5 @@
 import { Payment } from '@tableside/core/api';
-import { MINUTE_MS } from '@tableside/core/local-time';
+import { MINUTE_MS } from '@tableside/core/durations';
 import { ownedRow } from '../db/owned';
 import { answerOnce, created } from '../http/idempotency';
 import { perMinuteLimiter } from '../http/rate-limiter';

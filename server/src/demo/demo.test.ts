@@ -2,7 +2,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
-import { HOUR_MS } from '@tableside/core/local-time';
+import { HOUR_MS } from '@tableside/core/durations';
 import { ROLES } from '@tableside/core/roles';
 import { apiClient } from '../testing/api-client';
 import { scratchFolder } from '../testing/scratch-folder';

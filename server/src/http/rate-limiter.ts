@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { MINUTE_MS } from '@tableside/core/local-time';
+import { MINUTE_MS } from '@tableside/core/durations';
 import { tooOften } from './api-error';
 
 export interface RateLimiter {

@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { MINUTE_MS } from '@tableside/core/local-time';
+import { MINUTE_MS } from '@tableside/core/durations';
 import type { Services } from '../services';
 
 const CHECK_MS = 200;

@@ -1,5 +1,6 @@
-import type { Dish, DishChoice, Language, TimeSlot } from '@tableside/core/api';
+import type { Dish, DishChoice, TimeSlot } from '@tableside/core/api';
 import type { Texts } from '@tableside/core/translation';
+import type { NewLanguage } from '../menu/languages';
 import type { Place } from './problems';
 
 // What a file says, before it meets the stored menu. A missing field or language leaves what is
@@ -67,12 +68,8 @@ export interface MenuDraft {
   /** Those with a row of their own, which are kept even with no dishes. */
   categories: CategoryDraft[];
   slots: SlotDraft[];
-  languages: (Omit<Language, 'restaurantId'> & { place: Place })[];
+  languages: (NewLanguage & { place: Place })[];
 }
-
-/** The form in which names are compared. Accents count: "bò" is beef and "bơ" butter. */
-export const nameKey = (name = ''): string =>
-  name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
 
 /** The name in the leftmost column that has one. */
 export const firstName = (names: Texts): string =>

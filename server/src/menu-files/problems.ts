@@ -1,6 +1,8 @@
 import type { ImportProblem } from '@tableside/core/api';
+import { FIELD_LABELS } from '@tableside/core/menu-field-labels';
 import { ZodError } from 'zod';
 import { ApiError } from '../http/api-error';
+import { someOf } from '../menu/some-of';
 
 export type Place = Pick<ImportProblem, 'row' | 'sheet'>;
 
@@ -15,22 +17,8 @@ export const shortened = (text: string): string =>
 
 export const quoted = (text: string): string => `“${shortened(text)}”`;
 
-/** "A", "B", "C" and 4 more */
-export function listed(texts: readonly string[], most = 5): string {
-  const more = texts.length > most ? ` and ${texts.length - most} more` : '';
-  return texts.slice(0, most).map(quoted).join(', ') + more;
-}
-
-const PARTS: Partial<Record<PropertyKey, string>> = {
-  names: 'Name',
-  descriptions: 'Description',
-  ingredients: 'Ingredients',
-  optionGroups: 'Options',
-  avgCookMin: 'Cook time',
-  servings: 'Servings',
-  weightG: 'Weight',
-  station: 'Station',
-};
+export const listed = (texts: readonly string[], most?: number): string =>
+  someOf(texts.map(quoted), most);
 
 /** The menu's own rules refuse with a ZodError or an ApiError. Anything else is a fault. */
 function causeOf(error: unknown): string {
@@ -38,7 +26,7 @@ function causeOf(error: unknown): string {
     return error.message;
   const issue = error instanceof ZodError && error.issues[0];
   if (!issue) throw error;
-  const part = PARTS[issue.path[0] ?? ''];
+  const part = FIELD_LABELS[String(issue.path[0])];
   return part ? `${part}: ${issue.message}` : issue.message;
 }
 

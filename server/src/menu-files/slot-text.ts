@@ -1,21 +1,21 @@
 import type { TimeSlot } from '@tableside/core/api';
+import { DAY_NAMES, type WeeklyHours } from '@tableside/core/slots';
 import { RowError } from './problems';
 
-type Hours = Pick<TimeSlot, 'days' | 'start' | 'end'>;
-
-const DAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const HOURS = /^([a-z, ]+?) +(\d\d?:\d\d) ?[-–] ?(\d\d?:\d\d)$/i;
 
 /** One cell, since a spreadsheet would turn a bare "07:00" into a date. */
-export const hoursText = ({ days, start, end }: Hours): string =>
-  `${days.map((day) => DAYS[day]).join(' ')} ${start}-${end}`;
+export const hoursText = ({ days, start, end }: WeeklyHours): string =>
+  `${days.map((day) => DAY_NAMES[day]).join(' ')} ${start}-${end}`;
 
-export function parseHours(text: string): Hours {
+export function parseHours(text: string): Pick<TimeSlot, keyof WeeklyHours> {
   const [, names = '', start = '', end = ''] = HOURS.exec(text) ?? [];
   const days = names
     .split(/[, ]+/)
     .map((name) =>
-      DAYS.findIndex((day) => name.toLowerCase().startsWith(day.toLowerCase())),
+      DAY_NAMES.findIndex((day) =>
+        name.toLowerCase().startsWith(day.toLowerCase()),
+      ),
     );
   if (days.includes(-1))
     throw new RowError('Write the hours like “Mon Tue Wed 07:00-11:00”.');

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { MINUTE_MS } from '@tableside/core/local-time';
+import { MINUTE_MS } from '@tableside/core/durations';
 import type { Db } from '../db/schema';
 import type { Tx } from '../db/writer';
 import type { EventBus } from '../live/event-bus';

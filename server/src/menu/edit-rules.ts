@@ -2,8 +2,6 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Problem } from '@tableside/core/dish-problems';
 import { conflict, invalid, notFound } from '../http/api-error';
 
-const MOST_NAMED = 5;
-
 export function assertNoProblem([problem]: Problem[]): void {
   if (problem) throw invalid(problem.path, problem.message);
 }
@@ -33,13 +31,5 @@ export function reordered<T extends { id: string; sort: number }>(
   });
   return [...named, ...rest.values()].flatMap((record, sort) =>
     record.sort === sort ? [] : [{ ...record, sort }],
-  );
-}
-
-/** "Soup, Stew and 3 more". */
-export function someOf(names: readonly string[]): string {
-  const more = names.length - MOST_NAMED;
-  return new Intl.ListFormat('en-GB').format(
-    more > 0 ? [...names.slice(0, MOST_NAMED), `${more} more`] : names,
   );
 }

@@ -1,8 +1,13 @@
-import { LRUCache } from 'lru-cache';
-import type { Dish, DishChoice, Menu, MenuDish } from '@tableside/core/api';
+import type {
+  Dish,
+  DishChoice,
+  Menu,
+  MenuCategory,
+  MenuDish,
+  TimeSlot,
+} from '@tableside/core/api';
 import { SHIPPED_LANGS } from '@tableside/core/guest-texts/catalogue';
-import { LIMITS } from '@tableside/core/limits';
-import { DAY_MS } from '@tableside/core/local-time';
+import { DAY_MS } from '@tableside/core/durations';
 import { nextSlotChange } from '@tableside/core/slot-schedule';
 import {
   fallbackChain,
@@ -13,7 +18,6 @@ import {
 } from '@tableside/core/translation';
 import { servingsLeft, whyHidden } from '@tableside/core/visibility';
 import { toIso } from '../db/columns';
-import { compress, type Compressed } from '../http/compressed';
 import { momentAt, type Catalog } from './catalog';
 
 /** The enabled language that best suits a list of wishes such as "pt-BR,en". */
@@ -45,47 +49,29 @@ function translateDish(
   catalog: Catalog,
   chain: string[],
 ): MenuDish {
-  const {
-    id,
-    priceMinor,
-    photoUrl,
-    avgCookMin,
-    servings,
-    weightG,
-    dietTags,
-    allergens,
-    ratingAvg,
-    ratingCount,
-  } = dish;
-  const translateChoice = ({
-    id,
-    names,
-    priceDeltaMinor,
-    isDefault,
-    allergens,
-  }: DishChoice) => ({
-    id,
-    name: pickText(names, chain),
-    priceDeltaMinor,
-    isDefault,
-    allergens,
+  const translateChoice = (choice: DishChoice) => ({
+    id: choice.id,
+    name: pickText(choice.names, chain),
+    priceDeltaMinor: choice.priceDeltaMinor,
+    isDefault: choice.isDefault,
+    allergens: choice.allergens,
   });
   return {
-    id,
+    id: dish.id,
     name: pickText(dish.names, chain),
     description: pickText(dish.descriptions, chain),
     ingredients: pickList(dish.ingredients, chain),
-    priceMinor,
-    photoUrl,
-    avgCookMin,
-    servings,
-    weightG,
-    dietTags,
-    allergens,
-    ratingAvg,
-    ratingCount,
+    priceMinor: dish.priceMinor,
+    photoUrl: dish.photoUrl,
+    avgCookMin: dish.avgCookMin,
+    servings: dish.servings,
+    weightG: dish.weightG,
+    dietTags: dish.dietTags,
+    allergens: dish.allergens,
+    ratingAvg: dish.ratingAvg,
+    ratingCount: dish.ratingCount,
     spokenFor: servingsLeft(dish.stockLinks, catalog.stock) < 1,
-    recentOrders: catalog.recentOrders.get(id) ?? 0,
+    recentOrders: catalog.recentOrders.get(dish.id) ?? 0,
     optionGroups: dish.optionGroups.map(({ id, names, min, max, choices }) => ({
       id,
       name: pickText(names, chain),
@@ -105,10 +91,10 @@ export function buildMenu(catalog: Catalog, lang: string, at: number): Menu {
   const { restaurant, timeSlots, languages } = catalog;
   const chain = fallbackChain(lang, restaurant.defaultLang);
   const moment = momentAt(catalog, at);
-  const categories = new Map(
+  const categories = new Map<string, MenuCategory>(
     catalog.categories.map(({ id, names }) => [
       id,
-      { id, name: pickText(names, chain), dishes: [] as MenuDish[] },
+      { id, name: pickText(names, chain), dishes: [] },
     ]),
   );
   for (const dish of catalog.dishes.values()) {
@@ -119,12 +105,12 @@ export function buildMenu(catalog: Catalog, lang: string, at: number): Menu {
   }
   // A whole day, so that every process gives an unchanging menu the same ETag.
   const inAWeek = at - (at % DAY_MS) + 7 * DAY_MS;
+  const changeOf = (slots: TimeSlot[]) =>
+    nextSlotChange(slots, at, restaurant.timeZone) ?? inAWeek;
   return {
     lang,
     currency: restaurant.currency,
-    validUntil: toIso(
-      nextSlotChange(timeSlots, at, restaurant.timeZone) ?? inAWeek,
-    ),
+    validUntil: toIso(changeOf(timeSlots)),
     restaurant,
     languages: languages
       .filter(({ enabled }) => enabled)
@@ -132,6 +118,8 @@ export function buildMenu(catalog: Catalog, lang: string, at: number): Menu {
     uiTexts: ownWording(catalog, lang),
     openSlots: timeSlots
       .filter(({ id }) => moment.openSlotIds.has(id))
+      .map((slot) => ({ ...slot, endsAt: changeOf([slot]) }))
+      .sort((a, b) => a.endsAt - b.endsAt)
       .map(({ name, names, end }) => ({
         name: pickText(names, chain) || name,
         end,
@@ -140,42 +128,4 @@ export function buildMenu(catalog: Catalog, lang: string, at: number): Menu {
       ({ dishes }) => dishes.length > 0,
     ),
   };
-}
-
-interface BuiltMenu {
-  menu: Menu;
-  json: Promise<Compressed>;
-  from: number;
-  until: number;
-}
-const builtMenus = new WeakMap<Catalog, LRUCache<string, BuiltMenu>>();
-
-/** Every language of an ordinary menu fits, and four of the largest. */
-const MOST_BUILT_DISHES = 20_000;
-
-/** The menu as of now, built and compressed once per catalog, language and stretch between slot changes. */
-export function currentMenu(
-  catalog: Catalog,
-  lang: string,
-  now: number,
-): BuiltMenu {
-  const byLang =
-    builtMenus.get(catalog) ??
-    new LRUCache<string, BuiltMenu>({
-      max: Math.min(
-        LIMITS.languages,
-        Math.ceil(MOST_BUILT_DISHES / (catalog.dishes.size + 1)),
-      ),
-    });
-  const cached = byLang.get(lang);
-  if (cached && cached.from <= now && now < cached.until) return cached;
-  const menu = buildMenu(catalog, lang, now);
-  const built = {
-    menu,
-    json: compress(JSON.stringify(menu)),
-    from: now,
-    until: Date.parse(menu.validUntil),
-  };
-  builtMenus.set(catalog, byLang.set(lang, built));
-  return built;
 }

@@ -8,13 +8,7 @@ import { conflict, notFound } from '../http/api-error';
 import { menuChanged } from '../live/announce';
 
 export type LanguageWithTexts = Language & { uiTexts: Texts };
-
-/** A language's name in its own script. */
-export function nativeName(code: string): string {
-  const name =
-    new Intl.DisplayNames([code], { type: 'language' }).of(code) ?? code;
-  return name.charAt(0).toLocaleUpperCase(code) + name.slice(1);
-}
+export type NewLanguage = Omit<Language, 'restaurantId'>;
 
 export async function listLanguages({
   db,
@@ -36,31 +30,39 @@ export async function listLanguages({
   }));
 }
 
+/** Follow it with `menuChanged`. */
+export async function insertLanguages(
+  tx: Tx,
+  languages: readonly NewLanguage[],
+): Promise<void> {
+  for (const [place, { code, name, enabled }] of languages.entries())
+    await tx.db
+      .insertInto('languages')
+      .values({
+        restaurantId: tx.restaurantId,
+        code,
+        name,
+        enabled: toFlag(enabled),
+        uiTexts: toJson<Texts>({}),
+        // They are listed by age, and so keep this order.
+        createdAt: tx.now + place,
+      })
+      .execute();
+}
+
 export async function addLanguage(
   tx: Tx,
   { code, name }: Pick<Language, 'code' | 'name'>,
 ): Promise<Language> {
-  const { restaurantId } = tx;
   await assertRoom(tx, 'languages', LIMITS.languages, 'languages');
-  const added = await tx.db
-    .insertInto('languages')
-    .values({
-      restaurantId,
-      code,
-      name,
-      enabled: 1,
-      uiTexts: toJson<Texts>({}),
-      createdAt: tx.now,
-    })
-    .onConflict((on) => on.doNothing())
-    .returning('code')
-    .executeTakeFirst();
-  if (!added) {
+  if ((await listLanguages(tx)).some((other) => other.code === code)) {
     const message = `The language ${code} has already been added.`;
     throw conflict('language_exists', message, { fields: { code: message } });
   }
+  const language = { restaurantId: tx.restaurantId, code, name, enabled: true };
+  await insertLanguages(tx, [language]);
   await menuChanged(tx);
-  return { restaurantId, code, name, enabled: true };
+  return language;
 }
 
 export async function findLanguage(

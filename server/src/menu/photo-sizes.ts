@@ -6,6 +6,8 @@ const DETAIL_PX = 1200;
 /** Not SVG, which is a program more than a picture. `heif` is how sharp names AVIF. */
 const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif'];
 
+export type PhotoSizes = Record<'list' | 'detail', Buffer>;
+
 function refuse(): never {
   throw invalid(
     'file',
@@ -14,9 +16,7 @@ function refuse(): never {
 }
 
 /** Upright WebP copies of an upload. sharp writes no metadata, so place and camera are left behind. */
-export async function photoSizes(
-  bytes: Buffer,
-): Promise<{ list: Buffer; detail: Buffer }> {
+export async function photoSizes(bytes: Buffer): Promise<PhotoSizes> {
   if (bytes.length === 0) refuse();
   const { default: sharp } = await import('sharp');
   // This reads only the header; the limit is checked here to refuse in our own words.

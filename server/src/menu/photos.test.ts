@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { LIMITS } from '@tableside/core/limits';
-import { DAY_MS, HOUR_MS } from '@tableside/core/local-time';
+import { DAY_MS, HOUR_MS } from '@tableside/core/durations';
 import type { ApiClient } from '../testing/api-client';
 import { openRestaurant } from '../testing/restaurant';
 import { startRestaurant } from '../testing/test-server';

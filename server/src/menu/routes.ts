@@ -5,11 +5,12 @@ import { negotiate } from '../http/compressed';
 import type { Routes } from '../http/router';
 import { momentAt } from './catalog';
 import { categoryRoutes } from './category-routes';
+import { currentMenu } from './current-menu';
 import { dishRoutes } from './dish-routes';
-import { buildMenu, currentMenu, servedLang } from './guest-menu';
+import { buildMenu, servedLang } from './guest-menu';
 import { describeVisibility } from './hidden-dishes';
 import { languageRoutes } from './language-routes';
-import { photoRoutes } from './photos';
+import { photoRoutes } from './photo-routes';
 import { timeSlotRoutes } from './time-slot-routes';
 
 const PARTS = [

@@ -9,7 +9,8 @@ import { conflict } from '../http/api-error';
 import type { Routes } from '../http/router';
 import { menuChanged } from '../live/announce';
 import { restaurantRow } from '../restaurant/restaurants';
-import { assertAsItWas, someOf } from './edit-rules';
+import { assertAsItWas } from './edit-rules';
+import { someOf } from './some-of';
 import { findTimeSlot, listTimeSlots, storeTimeSlots } from './time-slots';
 
 async function save(

@@ -49,6 +49,15 @@ test('an overnight slot belongs to the day on which it starts, in the menu and i
   }
 });
 
+test('of the open slots, the one that ends soonest comes first', async () => {
+  const { owner } = await startRestaurant({ at: '2027-01-15T19:00:00Z' });
+  await addSlot(owner, 'Bar', '12:00', '01:00');
+  await addSlot(owner, 'Kitchen', '12:30', '22:00');
+  await addSlot(owner, 'Happy hour', '18:00', '20:00');
+  const { openSlots } = await owner.call('GET /menu');
+  expect(openSlots.map(({ end }) => end)).toEqual(['20:00', '22:00', '01:00']);
+});
+
 test('a sold-out topping goes alone; a required group with nothing left hides its dish', async () => {
   const { hire, addDish, seatGuest, owner } = await startRestaurant();
   const [chef, guest] = [await hire('chef'), await seatGuest()];

@@ -7,7 +7,8 @@ import { newId, toFlag, toIso } from '../db/columns';
 import type { RestaurantRow } from '../db/migrations/001-restaurants';
 import type { Scope } from '../db/owned';
 import type { SharedTx } from '../db/writer';
-import { addLanguage, nativeName } from '../menu/languages';
+import { nativeName } from '../menu/language-names';
+import { addLanguage } from '../menu/languages';
 
 export function toRestaurant(row: RestaurantRow): Restaurant {
   const { id, name, currency, defaultLang, timeZone, pauseMessage } = row;

@@ -1,5 +1,5 @@
 import { LIMITS } from '@tableside/core/limits';
-import { DAY_MS } from '@tableside/core/local-time';
+import { DAY_MS } from '@tableside/core/durations';
 import { endToken, issueToken } from '../accounts/tokens';
 import { newId } from '../db/columns';
 import type { SessionRow, TableRow } from '../db/migrations/004-tables';

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@tableside/core/local-time';
+import { HOUR_MS } from '@tableside/core/durations';
 import { currentBill, markBillPaid, voidDraftBill } from '../billing/bills';
 import type { SessionRow, TableRow } from '../db/migrations/004-tables';
 import type { Db } from '../db/schema';

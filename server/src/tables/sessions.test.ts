@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { HOUR_MS } from '@tableside/core/local-time';
+import { HOUR_MS } from '@tableside/core/durations';
 import { order } from '../testing/restaurant';
 import { payAndClose, payInCash } from '../testing/shortcuts';
 import { listen } from '../testing/socket';

@@ -65,6 +65,7 @@ export const Menu = z.object({
   languages: z.array(z.object({ code: z.string(), name: z.string() })),
   /** The restaurant's own wording of the guest app's texts, by key. */
   uiTexts: Texts,
+  /** The one that ends soonest comes first. */
   openSlots: z.array(z.object({ name: z.string(), end: z.string() })),
   categories: z.array(MenuCategory),
 });

@@ -1,13 +1,9 @@
 import { CategoryInput, distinct, type Category } from '@tableside/core/api';
 import { nameProblems } from '@tableside/core/dish-problems';
+import { nameKey } from '@tableside/core/search-text';
 import { newId } from '../../db/columns';
 import { assertNoProblem } from '../../menu/edit-rules';
-import {
-  firstName,
-  nameKey,
-  type CategoryDraft,
-  type MenuDraft,
-} from '../drafts';
+import { firstName, type CategoryDraft, type MenuDraft } from '../drafts';
 import type { Problems } from '../problems';
 import type { StoredMenu } from '../stored-menu';
 import { mergeNames, pairNamed } from './pair-up';

@@ -3,15 +3,13 @@ import {
   LanguageInput,
   type Category,
   type Dish,
-  type Language,
   type TimeSlot,
 } from '@tableside/core/api';
-import { nativeName } from '../../menu/languages';
+import { nativeName } from '../../menu/language-names';
+import type { NewLanguage } from '../../menu/languages';
 import type { MenuDraft } from '../drafts';
 import type { Problems } from '../problems';
 import type { StoredMenu } from '../stored-menu';
-
-export type NewLanguage = Omit<Language, 'restaurantId'>;
 
 /** The languages that the restaurant lacks: those that the file lists, and those that its texts are in. */
 export function planLanguages(

@@ -1,7 +1,7 @@
 import type { Category, Dish } from '@tableside/core/api';
+import { nameKey } from '@tableside/core/search-text';
 import {
   firstName,
-  nameKey,
   type CategoryDraft,
   type DishDraft,
   type Named,

@@ -1,6 +1,7 @@
 import { distinct } from '@tableside/core/api';
 import type { Texts, Translated } from '@tableside/core/translation';
-import { firstName, nameKey, type Named } from '../drafts';
+import { nameKey } from '@tableside/core/search-text';
+import { firstName, type Named } from '../drafts';
 
 /** What two records must share to be the same one; undefined never matches. */
 export type Key<T> = (record: T) => string | undefined;

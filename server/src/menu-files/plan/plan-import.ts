@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Dish, ImportReport, ImportSettings } from '@tableside/core/api';
+import { languageName } from '../../menu/language-names';
 import { firstName } from '../drafts';
 import { listed, Problems, type Place } from '../problems';
-import { languageName } from '../read/header-language';
 import { readMenu } from '../read/read-menu';
 import type { StoredMenu } from '../stored-menu';
 import { planCategories } from './categories';

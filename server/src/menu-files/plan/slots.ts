@@ -1,6 +1,7 @@
 import { TimeSlotInput, type TimeSlot } from '@tableside/core/api';
+import { nameKey } from '@tableside/core/search-text';
 import { newId } from '../../db/columns';
-import { nameKey, type SlotDraft } from '../drafts';
+import { type SlotDraft } from '../drafts';
 import { quoted, RowError, type Problems } from '../problems';
 import { hoursText, slotLabels } from '../slot-text';
 import type { StoredMenu } from '../stored-menu';
@@ -34,10 +35,7 @@ export function planSlots(
       const { names = {}, ...input } = TimeSlotInput.parse({
         ...draft,
         name: name || (before?.name ?? draft.name),
-        names: mergeTexts(before?.names, {
-          ...translations,
-          ...(before?.names[defaultLang] && name && { [defaultLang]: name }),
-        }),
+        names: mergeTexts(before?.names, translations),
       });
       planned.set(label, {
         id: before?.id ?? newId(),

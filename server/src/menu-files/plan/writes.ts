@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Category, Dish, TimeSlot } from '@tableside/core/api';
+import type { NewLanguage } from '../../menu/languages';
 import { listed } from '../problems';
 import type { StoredMenu } from '../stored-menu';
-import type { NewLanguage } from './languages';
 
 /** The records that are new or changed, ready to store. */
 export interface MenuWrites {

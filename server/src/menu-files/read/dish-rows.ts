@@ -1,7 +1,8 @@
 import { distinct, type Restaurant } from '@tableside/core/api';
 import { plainAmount } from '@tableside/core/money';
 import type { Texts } from '@tableside/core/translation';
-import { nameKey, type DishDraft, type DishFacts } from '../drafts';
+import { nameKey } from '@tableside/core/search-text';
+import { type DishDraft, type DishFacts } from '../drafts';
 import { quoted, type Problems } from '../problems';
 import { gather, oneLine, type Gathered } from './gather';
 import { sizeTitle } from './header';

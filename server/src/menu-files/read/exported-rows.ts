@@ -1,6 +1,6 @@
+import { nameKey } from '@tableside/core/search-text';
 import {
   firstName,
-  nameKey,
   type CategoryDraft,
   type DishDraft,
   type MenuDraft,

@@ -1,7 +1,7 @@
+import { languageName } from '../../menu/language-names';
 import { firstName, type DishDraft } from '../drafts';
 import { listed, quoted, type Problems } from '../problems';
 import type { Column } from './columns';
-import { languageName } from './header-language';
 import { readAllergen } from './value-words';
 
 const FAR_FROM_USUAL = 100;

@@ -1,11 +1,7 @@
 import { mapTranslated } from '@tableside/core/menu-texts';
 import type { Texts } from '@tableside/core/translation';
-import {
-  firstName,
-  nameKey,
-  type CategoryDraft,
-  type DishFacts,
-} from '../drafts';
+import { nameKey } from '@tableside/core/search-text';
+import { firstName, type CategoryDraft, type DishFacts } from '../drafts';
 import { RowError, type Problems } from '../problems';
 import { readFacts } from './facts';
 import type { Prices } from './prices';

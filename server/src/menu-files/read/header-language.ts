@@ -1,5 +1,6 @@
 import { distinct } from '@tableside/core/api';
 import { canonicalLang } from '@tableside/core/translation';
+import { languageName } from '../../menu/language-names';
 import { lookupIn } from './words';
 
 /** Codes taken for a language on sight. "id" and "no" are left out: `item_id` is not Indonesian. */
@@ -20,9 +21,6 @@ const NICKNAMES: [string, string][] = [
   ['vi', 'vn'],
   ['ar', 'عربي'],
 ];
-
-export const languageName = (code: string, inLang = 'en'): string =>
-  new Intl.DisplayNames([inLang], { type: 'language' }).of(code) ?? code;
 
 /** The given languages, then the usual ones. */
 export const languageChoices = (first: string[]) =>

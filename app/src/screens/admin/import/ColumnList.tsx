@@ -39,8 +39,9 @@ export interface ChoosingProps {
 export function ColumnList({ report, choices, onChoose }: ChoosingProps) {
   const defaultLang = useRestaurant().data?.defaultLang;
   const [showAll, setShowAll] = useState(false);
+  const chosen = new Map(Object.entries(choices.columns));
   const unused = report.columns.filter(
-    ({ key, use }) => use === 'ignore' && !Object.hasOwn(choices.columns, key),
+    ({ key, use }) => use === 'ignore' && !chosen.has(key),
   );
   const folded =
     showAll || unused.length <= MOST_UNUSED_SHOWN || report.dishes.length === 0
@@ -50,7 +51,7 @@ export function ColumnList({ report, choices, onChoose }: ChoosingProps) {
   function choose(key: string, { field, lang = defaultLang }: ColumnUse) {
     const use = isTranslated(field) ? { field, lang } : { field };
     // The column that had this use gives it up.
-    const kept = Object.entries(choices.columns).filter(
+    const kept = [...chosen].filter(
       ([, other]) => !usesClash(read(other), use),
     );
     onChoose({
@@ -70,10 +71,7 @@ export function ColumnList({ report, choices, onChoose }: ChoosingProps) {
             <ColumnRow
               key={column.key}
               column={column}
-              use={read(
-                new Map(Object.entries(choices.columns)).get(column.key) ??
-                  column.use,
-              )}
+              use={read(chosen.get(column.key) ?? column.use)}
               languages={report.languages}
               onChange={(use) => choose(column.key, use)}
             />

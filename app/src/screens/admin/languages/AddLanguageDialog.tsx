@@ -20,12 +20,11 @@ export function AddLanguageDialog({ languages, onClose }: Props) {
   });
   const { control } = form;
   const suggested = COMMON_LANGUAGES.filter(
-    ([code]) => !languages.some((language) => language.code === code),
+    ({ value }) => !languages.some(({ code }) => code === value),
   );
 
-  function suggest(picked: string) {
-    const [code = '', name = ''] =
-      suggested.find(([code]) => code === picked) ?? [];
+  function suggest(code: string) {
+    const name = suggested.find(({ value }) => value === code)?.name;
     form.reset({ code, name }, { keepDefaultValues: true });
   }
 
@@ -40,10 +39,7 @@ export function AddLanguageDialog({ languages, onClose }: Props) {
       <Select<string>
         label="Common languages"
         placeholder="Pick one, or type below"
-        options={suggested.map(([code, name, english]) => ({
-          value: code,
-          label: name === english ? name : `${english} · ${name}`,
-        }))}
+        options={suggested}
         value={useWatch({ control, name: 'code' })}
         onChange={suggest}
       />

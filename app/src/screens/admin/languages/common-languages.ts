@@ -1,5 +1,5 @@
 /** Suggestions only: any BCP 47 code can be typed. Phones' engines cannot name languages themselves. */
-export const COMMON_LANGUAGES = [
+const NAMES = [
   ['ar', 'العربية', 'Arabic'],
   ['bn', 'বাংলা', 'Bengali'],
   ['ca', 'Català', 'Catalan'],
@@ -35,3 +35,9 @@ export const COMMON_LANGUAGES = [
   ['ur', 'اردو', 'Urdu'],
   ['vi', 'Tiếng Việt', 'Vietnamese'],
 ] as const;
+
+export const COMMON_LANGUAGES = NAMES.map(([code, name, inEnglish]) => ({
+  value: code,
+  name,
+  label: name === inEnglish ? name : `${inEnglish} · ${name}`,
+}));

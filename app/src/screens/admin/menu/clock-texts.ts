@@ -1,9 +1,7 @@
-import type { WeeklyHours } from '@tableside/core/slots';
+import { DAY_MS } from '@tableside/core/durations';
+import { DAY_NAMES, type WeeklyHours } from '@tableside/core/slots';
 
 // Local times ("2027-01-15T12:30") are what the restaurant's clock shows. Only their calendar is read here.
-
-const DAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-const DAY_MS = 24 * 60 * 60_000;
 
 /** Day numbers in the order in which a week is shown. */
 export const WEEK = [1, 2, 3, 4, 5, 6, 0];

@@ -15,11 +15,6 @@ import { AccountMenu } from '../../sign-in/AccountMenu';
 import { COMMON_LANGUAGES } from '../languages/common-languages';
 import { RestaurantFields } from '../RestaurantFields';
 
-const LANGUAGE_OPTIONS = COMMON_LANGUAGES.map(([code, ownName, inEnglish]) => ({
-  value: code,
-  label: ownName === inEnglish ? ownName : `${ownName} · ${inEnglish}`,
-}));
-
 export function SetupScreen() {
   const [locale] = getLocales();
   const create = useCreateRestaurant();
@@ -31,7 +26,7 @@ export function SetupScreen() {
       defaultLang:
         matchLang(
           [locale.languageTag],
-          LANGUAGE_OPTIONS.map(({ value }) => value),
+          COMMON_LANGUAGES.map(({ value }) => value),
         ) ?? 'en',
       taxPct: 0,
       pricesIncludeTax: false,
@@ -56,7 +51,7 @@ export function SetupScreen() {
         control={form.control}
         name="defaultLang"
         label="Default language"
-        options={LANGUAGE_OPTIONS}
+        options={COMMON_LANGUAGES}
         hint="The one that you write the menu in. You can add any other later, and make it the default."
       />
       {!!failure && <Notice kind="error" title={failure} />}

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@tableside/core/durations';
 import { space, widths } from '@tableside/design';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState } from 'react';
@@ -6,8 +7,6 @@ import { Notice } from '../../../components/Notice';
 import { useLiveStatus } from '../../../live/hooks';
 import { useTexts } from '../../../locales/texts';
 import { useOrderingMenu } from '../../../ordering/ordering-context';
-
-const MINUTE_MS = 60_000;
 
 /** Says how old the menu is while it cannot be kept up to date. */
 export function OfflineNotice() {

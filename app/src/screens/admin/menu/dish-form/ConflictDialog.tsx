@@ -1,3 +1,4 @@
+import { FIELD_LABELS } from '@tableside/core/menu-field-labels';
 import { View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { Dialog } from '../../../../components/Dialog';
@@ -6,26 +7,6 @@ import { useMoney, useNameIn } from '../../../../services/formats';
 import type { Clash, Side } from '../merge-edits';
 import { useDishForm } from './dish-form-context';
 import type { Conflict } from './use-save-dish';
-
-const FIELD_NAMES: Record<string, string> = {
-  names: 'Name',
-  descriptions: 'Description',
-  ingredients: 'Ingredients',
-  categoryId: 'Category',
-  priceMinor: 'Price',
-  photoUrl: 'Photo',
-  avgCookMin: 'Cook time',
-  servings: 'Servings',
-  weightG: 'Weight',
-  dietTags: 'Diet',
-  allergens: 'Allergens',
-  timeSlotIds: 'Time slots',
-  stockLinks: 'Stock',
-  optionGroups: 'Options',
-  min: 'At least',
-  max: 'At most',
-  priceDeltaMinor: 'Extra price',
-};
 
 interface Props extends Conflict {
   onChoose: (winner: Side) => void;
@@ -50,7 +31,7 @@ export function ConflictDialog({ theirs, clashes, onChoose, onClose }: Props) {
 
   const placeText = (path: Clash['path']) =>
     path
-      .flatMap((step) => FIELD_NAMES[step] ?? names.get(step) ?? [])
+      .flatMap((step) => FIELD_LABELS[step] ?? names.get(step) ?? [])
       .join(' › ');
 
   function valueText(value: unknown, field = ''): string {

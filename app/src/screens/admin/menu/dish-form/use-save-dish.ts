@@ -1,5 +1,5 @@
 import type { Dish } from '@tableside/core/api';
-import { foldText } from '@tableside/core/search-text';
+import { nameKey } from '@tableside/core/search-text';
 import {
   useAddCategory,
   useAddDish,
@@ -26,8 +26,7 @@ export function useSaveDish(menu: EditableMenu, langs: readonly string[]) {
   async function categoryNamed(name: string): Promise<string> {
     const { id } =
       menu.categories.find(
-        ({ names }) =>
-          foldText(names[defaultLang] ?? '') === foldText(name.trim()),
+        ({ names }) => nameKey(names[defaultLang]) === nameKey(name),
       ) ??
       (await addCategory.mutateAsync({
         body: { names: { [defaultLang]: name } },
@@ -35,7 +34,8 @@ export function useSaveDish(menu: EditableMenu, langs: readonly string[]) {
     return id;
   }
 
-  async function withCategory(draft: DishDraft): Promise<DishDraft> {
+  /** Creates its category if that is new, and drops slots that have been deleted. */
+  async function readyToSend(draft: DishDraft): Promise<DishDraft> {
     const categoryId =
       draft.categoryId === NEW_CATEGORY
         ? await categoryNamed(draft.newCategory)
@@ -57,7 +57,7 @@ export function useSaveDish(menu: EditableMenu, langs: readonly string[]) {
     base: Dish,
     draft: DishDraft,
   ): Promise<Dish | Conflict> {
-    const mine = await withCategory(draft);
+    const mine = await readyToSend(draft);
     try {
       return await edit.mutateAsync({
         params: { id: base.id },
@@ -72,7 +72,7 @@ export function useSaveDish(menu: EditableMenu, langs: readonly string[]) {
 
   /** Equal places are ordered by age, so a copy that takes its source's follows it. */
   async function create(draft: DishDraft, source?: Dish): Promise<Dish> {
-    const input = toInput(await withCategory(draft));
+    const input = toInput(await readyToSend(draft));
     const sort =
       source?.categoryId === input.categoryId ? source.sort : undefined;
     return add.mutateAsync({ body: { ...input, sort } });

@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card } from '../../../../components/Card';
 import { layout } from '../../../../components/layout';
-import { PickDialog } from '../../../../components/Select';
 import { GuestPreview } from '../../../../ordering/GuestPreview';
 import type { EditableMenu } from '../../../../services/menu-editor';
+import { LanguagePill } from '../LanguagePill';
 import { PickerPill } from '../PickerPill';
 import { previewTimeText } from '../clock-texts';
 import { PreviewTimeDialog } from './PreviewTimeDialog';
@@ -34,10 +34,11 @@ export function Preview({
 }: Props) {
   const focused = useIsFocused();
   const [wanted, setWanted] = useState<string>();
-  const [picking, setPicking] = useState<'time' | 'language'>();
-  const close = () => setPicking(undefined);
+  const [pickingTime, setPickingTime] = useState(false);
   const offered = menu.languages.filter(({ enabled }) => enabled);
-  const language = offered.find(({ code }) => code === wanted) ?? offered[0];
+  const lang =
+    offered.find(({ code }) => code === wanted)?.code ??
+    menu.restaurant.defaultLang;
 
   return (
     <>
@@ -46,41 +47,30 @@ export function Preview({
         <PickerPill
           label="Preview time"
           value={previewTimeText(local)}
-          onPress={() => setPicking('time')}
+          onPress={() => setPickingTime(true)}
         />
-        <PickerPill
+        <LanguagePill
           label="Preview language"
-          value={language?.name ?? ''}
-          onPress={() => setPicking('language')}
+          languages={offered}
+          lang={lang}
+          onChange={setWanted}
         />
       </View>
       <Card flush testID="guest-preview" style={frameStyle}>
         {focused && (
           <GuestPreview
             at={local && visibility?.at}
-            lang={language?.code}
+            lang={lang}
             onLangChange={setWanted}
           />
         )}
       </Card>
-      {picking === 'time' && visibility && (
+      {pickingTime && visibility && (
         <PreviewTimeDialog
           shown={visibility}
           slots={menu.timeSlots}
           onChange={onLocalChange}
-          onClose={close}
-        />
-      )}
-      {picking === 'language' && (
-        <PickDialog
-          title="Preview language"
-          options={offered.map(({ code, name }) => ({
-            value: code,
-            label: name,
-          }))}
-          value={language?.code}
-          onChange={setWanted}
-          onClose={close}
+          onClose={() => setPickingTime(false)}
         />
       )}
     </>

@@ -44,7 +44,7 @@ export function TimeSlotsTab({ menu }: { menu: EditableMenu }) {
         menu.timeSlots.length > 0 &&
         `Times are the restaurant’s own (${menu.restaurant.timeZone}).`
       }
-      actions={menu.timeSlots.length > 0 && add}
+      actions={add}
     >
       {menu.timeSlots.length === 0 && (
         <Empty

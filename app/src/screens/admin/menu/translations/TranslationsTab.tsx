@@ -6,14 +6,13 @@ import { View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { Chip } from '../../../../components/Chip';
 import { layout } from '../../../../components/layout';
-import { PickDialog } from '../../../../components/Select';
 import { Text } from '../../../../components/Text';
 import { useAppNavigation } from '../../../../navigation/hooks';
 import type { EditableMenu } from '../../../../services/menu-editor';
 import { FilterBar, NothingMatches } from '../FilterBar';
 import { formLayout } from '../form-layout';
+import { LanguagePill } from '../LanguagePill';
 import { LongList } from '../LongList';
-import { PickerPill } from '../PickerPill';
 import { TranslationField } from './TranslationField';
 import {
   isMissing,
@@ -46,13 +45,11 @@ export function TranslationsTab({
 }: Props) {
   const navigation = useAppNavigation();
   const { languages, restaurant } = menu;
-  const language =
-    languages.find(({ code }) => code === wantedLang) ??
-    languages[1] ??
-    languages[0];
-  const lang = language?.code ?? restaurant.defaultLang;
+  // The first is the default, which has little to translate.
+  const lang =
+    (languages.find(({ code }) => code === wantedLang) ?? languages[1])?.code ??
+    restaurant.defaultLang;
   const drafts = editing.drafts[lang] ?? {};
-  const [picking, setPicking] = useState(false);
   const [search, setSearch] = useState('');
   const [only, setOnly] = useState<'missing' | 'unsaved'>();
   const [part, setPart] = useState<string>();
@@ -89,10 +86,11 @@ export function TranslationsTab({
   const header = (
     <View style={layout.stack}>
       <View style={layout.wrap}>
-        <PickerPill
+        <LanguagePill
           label="Language"
-          value={language?.name ?? lang}
-          onPress={() => setPicking(true)}
+          languages={languages}
+          lang={lang}
+          onChange={onLangChange}
         />
         <Text variant="secondary" style={formLayout.wideField}>
           {lang === restaurant.defaultLang
@@ -137,46 +135,30 @@ export function TranslationsTab({
   );
 
   return (
-    <>
-      <LongList
-        rows={only ? found.filter(tests[only]) : found}
-        keyOf={({ key }) => key}
-        renderRow={(row) => (
-          <TranslationField
-            row={row}
-            lang={lang}
-            draft={drafts[row.key]}
-            onType={editing.type}
-          />
-        )}
-        header={header}
-        empty={
-          <NothingMatches
-            title={
-              only && !search && !part
-                ? `Nothing is ${only}`
-                : 'No text matches'
-            }
-            onClear={() => {
-              setSearch('');
-              setOnly(undefined);
-              setPart(undefined);
-            }}
-          />
-        }
-      />
-      {picking && (
-        <PickDialog
-          title="Language"
-          options={languages.map(({ code, name }) => ({
-            value: code,
-            label: name,
-          }))}
-          value={lang}
-          onChange={onLangChange}
-          onClose={() => setPicking(false)}
+    <LongList
+      rows={only ? found.filter(tests[only]) : found}
+      keyOf={({ key }) => key}
+      renderRow={(row) => (
+        <TranslationField
+          row={row}
+          lang={lang}
+          draft={drafts[row.key]}
+          onType={editing.type}
         />
       )}
-    </>
+      header={header}
+      empty={
+        <NothingMatches
+          title={
+            only && !search && !part ? `Nothing is ${only}` : 'No text matches'
+          }
+          onClear={() => {
+            setSearch('');
+            setOnly(undefined);
+            setPart(undefined);
+          }}
+        />
+      }
+    />
   );
 }

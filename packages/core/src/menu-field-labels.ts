@@ -1,0 +1,21 @@
+/** What messages to the admin call the fields of a dish, its options and its category. */
+export const FIELD_LABELS: Partial<Record<string, string>> = {
+  names: 'Name',
+  descriptions: 'Description',
+  ingredients: 'Ingredients',
+  categoryId: 'Category',
+  priceMinor: 'Price',
+  photoUrl: 'Photo',
+  avgCookMin: 'Cook time',
+  servings: 'Servings',
+  weightG: 'Weight',
+  dietTags: 'Diet',
+  allergens: 'Allergens',
+  timeSlotIds: 'Time slots',
+  stockLinks: 'Stock',
+  optionGroups: 'Options',
+  min: 'At least',
+  max: 'At most',
+  priceDeltaMinor: 'Extra price',
+  station: 'Station',
+};
