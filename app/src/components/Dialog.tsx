@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTexts } from '../locales/texts';
+import { useBackToClose } from '../platform/back';
 import { Direction } from '../platform/Direction';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
@@ -35,12 +36,13 @@ export function Dialog({
 }: Props) {
   const { t, lang, rtl } = useTexts();
   const insets = useSafeAreaInsets();
+  const onRequestClose = useBackToClose(onClose);
   return (
     <Modal
       transparent
       statusBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={onRequestClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
