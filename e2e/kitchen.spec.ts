@@ -196,7 +196,7 @@ test('a station is remembered, chimes only for its own food, and never calls the
 
   await order(guest, steak, steak, tea);
   await expect(chef.getByRole('group', { name: 'All day' })).toHaveText(
-    'All day2 Steak',
+    'All day2 × Steak',
   );
   await expect(tickets(chef)).not.toContainText('Tea');
   expect(await chimes()).toBe(1);

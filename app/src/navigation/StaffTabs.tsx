@@ -6,9 +6,13 @@ import type { Role } from '@tableside/core/roles';
 import { sizes, space, surfaces, widths } from '@tableside/design';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Dialog } from '../components/Dialog';
-import { useIsWide } from '../components/layout';
 import type { StaffTabParams } from './routes';
 import { tabsFor, type StaffTab } from './staff-tabs';
 import { BottomTabs, TabItem } from './TabItem';
@@ -24,7 +28,7 @@ export function StaffTabs({
   roles: Role[];
   home: keyof StaffTabParams;
 }) {
-  const wide = useIsWide();
+  const wide = useWindowDimensions().width >= widths.withSidebar;
   const tabs = tabsFor(roles);
   return (
     <Tabs.Navigator

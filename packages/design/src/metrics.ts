@@ -22,8 +22,10 @@ export const sizes = {
 } as const;
 
 export const widths = {
-  /** From here up, staff tabs become a sidebar. */
+  /** From here up, screens take their tablet layout. */
   wide: 768,
+  /** From here up, staff tabs become a sidebar: below it, the kitchen's columns need the room. */
+  withSidebar: 1024,
   page: 1200,
   cart: 800,
   dialog: 520,

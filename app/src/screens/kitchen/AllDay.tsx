@@ -12,7 +12,7 @@ export function AllDay({ items }: { items: OrderItem[] }) {
   const counts = allDayCounts(items);
   const pills = counts.map(({ dishId, names, qty }) => ({
     key: dishId,
-    words: `${qty} ${nameOf(names)}`,
+    words: `${qty} × ${nameOf(names)}`,
   }));
   if (pills.length === 0) pills.push({ key: '', words: 'All cooked' });
   return (

@@ -72,10 +72,10 @@ export function Board({ items, current }: Props) {
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row', gap: space.md },
+  columns: { flex: 1, flexDirection: 'row', gap: space.sm },
   column: {
     flex: 1,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     borderTopStartRadius: radius.card,
     borderTopEndRadius: radius.card,
     backgroundColor: colors.panel,

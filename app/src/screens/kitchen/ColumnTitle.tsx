@@ -31,7 +31,11 @@ export function ColumnTitle({
 }
 
 const styles = StyleSheet.create({
-  title: { ...layout.row, paddingVertical: space.md },
+  title: {
+    ...layout.row,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.md,
+  },
   count: {
     paddingHorizontal: space.sm + 2,
     paddingVertical: 2,

@@ -63,12 +63,11 @@ const styles = StyleSheet.create({
     ...layout.wrap,
     gap: 0,
     justifyContent: 'flex-end',
-    alignContent: 'center',
     minHeight: sizes.kitchenTouch + space.md,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
   },
-  table: { flexGrow: 1, flexShrink: 1 },
+  table: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
   actions: { ...layout.row, gap: 0 },
   allergy: {
     ...layout.row,
