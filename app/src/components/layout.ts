@@ -2,8 +2,9 @@ import { space, widths } from '@tableside/design';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  // Without `minWidth`, a browser keeps a text as wide as its longest word and pushes its neighbour off the screen.
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: {
     flexDirection: 'row',

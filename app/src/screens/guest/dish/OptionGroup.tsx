@@ -39,9 +39,9 @@ export function OptionGroup({
   function row(choice: MenuChoice, soldOut: boolean) {
     const { id, priceDeltaMinor: delta } = choice;
     const checked = choiceIds.includes(id);
-    const aside = soldOut
-      ? t('menu.soldOut')
-      : delta !== 0 && `${delta > 0 ? '+' : ''}${money(delta)}`;
+    // The plus goes wherever the language writes its minus.
+    const price = delta > 0 ? money(-delta).replace(/[-−]/, '+') : money(delta);
+    const aside = soldOut ? t('menu.soldOut') : delta !== 0 && price;
     return (
       <ChoiceRow
         key={id}
