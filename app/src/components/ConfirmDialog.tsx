@@ -1,10 +1,9 @@
 import { widths } from '@tableside/design';
 import { useMutation } from '@tanstack/react-query';
-import { useErrorText } from '../locales/error-text';
 import { useTexts } from '../locales/texts';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
-import { Notice } from './Notice';
+import { FailureNotice } from './FailureNotice';
 import { Text } from './Text';
 
 interface Props {
@@ -20,7 +19,6 @@ interface Props {
 
 export function ConfirmDialog(props: Props) {
   const { t } = useTexts();
-  const errorText = useErrorText();
   const confirm = useMutation({
     mutationFn: async () => props.onConfirm(),
     onSuccess: props.onClose,
@@ -47,9 +45,7 @@ export function ConfirmDialog(props: Props) {
       }
     >
       <Text>{props.message}</Text>
-      {confirm.error && (
-        <Notice kind="error" title={errorText(confirm.error)} />
-      )}
+      <FailureNotice error={confirm.error} />
     </Dialog>
   );
 }

@@ -22,7 +22,8 @@ export type StaffTabParams = {
   MenuEditor: { tab?: string; lang?: string } | undefined;
   Queue: undefined;
   Service: undefined;
-  Cashier: undefined;
+  /** `closed` is the Session that this device has just closed. */
+  Cashier: { closed?: string } | undefined;
   Floor: undefined;
   SoldOut: undefined;
   History: undefined;

@@ -1,15 +1,12 @@
 import type { Bill } from '@tableside/core/api';
-import { tableName } from '@tableside/core/table-name';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { FailureNotice } from '../../components/FailureNotice';
 import { layout } from '../../components/layout';
-import { Notice } from '../../components/Notice';
-import { showToast } from '../../components/Toast';
-import { useErrorText } from '../../locales/error-text';
 import { useCloseSession, usePayment } from '../../services/bills';
 import { CardDialog } from './CardDialog';
 import { CashDialog } from './CashDialog';
@@ -76,21 +73,19 @@ function SettleDialog({ bill, onClose }: { bill: Bill; onClose: () => void }) {
 }
 
 function CloseTable({ bill, onClosed }: { bill: Bill; onClosed: () => void }) {
-  const errorText = useErrorText();
   const close = useCloseSession();
-  function onSuccess() {
-    showToast(`${tableName(bill.tableLabel)} is closed`);
-    onClosed();
-  }
   return (
     <>
-      {close.error && <Notice kind="error" title={errorText(close.error)} />}
+      <FailureNotice error={close.error} />
       <Button
         size="large"
         label="Close table"
         busy={close.isPending}
         onPress={() =>
-          close.mutate({ params: { id: bill.sessionId } }, { onSuccess })
+          close.mutate(
+            { params: { id: bill.sessionId } },
+            { onSuccess: onClosed },
+          )
         }
       />
     </>

@@ -20,20 +20,28 @@ export function CashierBillScreen({
   route,
   navigation,
 }: StaffScreenProps<'CashierBill'>) {
-  const query = useBill(route.params.sessionId);
+  const { sessionId } = route.params;
+  const query = useBill(sessionId);
   const nameOf = useStaffName();
   const money = useMoney();
   const bill = query.data;
-  const toTables = () => navigation.popTo('StaffTabs', { screen: 'Cashier' });
+  const toTables = (closed?: string) =>
+    navigation.popTo('StaffTabs', { screen: 'Cashier', params: { closed } });
 
   return (
     <Page
       title={bill ? tableName(bill.tableLabel) : 'Bill'}
       maxWidth={widths.cart}
-      onBack={toTables}
+      onBack={() => toTables()}
       actions={bill && <HeaderActions bill={bill} />}
       footer={
-        bill && <BillActions key={bill.id} bill={bill} onClosed={toTables} />
+        bill && (
+          <BillActions
+            key={bill.id}
+            bill={bill}
+            onClosed={() => toTables(sessionId)}
+          />
+        )
       }
     >
       <QueryState query={query}>

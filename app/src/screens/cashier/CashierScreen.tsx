@@ -1,3 +1,4 @@
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { LiveSession } from '@tableside/core/api';
 import { tableName } from '@tableside/core/table-name';
 import { sizes } from '@tableside/design';
@@ -11,9 +12,11 @@ import { SearchedRows } from '../../components/SearchedRows';
 import { Empty, QueryState } from '../../components/States';
 import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../navigation/hooks';
+import type { StaffTabParams } from '../../navigation/routes';
 import { useMoney, useTimeOfDay } from '../../services/formats';
 import { useSessions } from '../../services/reads';
 import { SoundPrompt, useSoundBlocked } from '../alerts/SoundPrompt';
+import { ClosedNotice } from './ClosedNotice';
 
 const URGENCY: LiveSession['status'][] = ['billRequested', 'paid', 'open'];
 
@@ -24,8 +27,10 @@ const titleOf = ({ tableLabel }: LiveSession) => tableName(tableLabel);
 
 export function CashierScreen() {
   const silent = useSoundBlocked();
+  const { params } = useRoute<RouteProp<StaffTabParams, 'Cashier'>>();
   return (
     <Page title="Cashier" footer={silent && <SoundPrompt />}>
+      {!!params?.closed && <ClosedNotice sessionId={params.closed} />}
       <QueryState query={useSessions()}>
         {(sessions) =>
           sessions.length === 0 ? (

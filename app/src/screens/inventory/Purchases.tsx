@@ -2,18 +2,16 @@ import type { Purchase } from '@tableside/core/api';
 import dayjs from 'dayjs';
 import Truck from 'lucide-react-native/icons/truck';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { FailureNotice } from '../../components/FailureNotice';
 import { Row, Rows } from '../../components/Row';
 import { Empty, QueryState } from '../../components/States';
 import { Text } from '../../components/Text';
-import { useErrorText } from '../../locales/error-text';
 import { useMoney } from '../../services/formats';
 import { usePurchases } from '../../services/inventory';
 import { quantity } from './quantity';
 
 export function Purchases() {
   const query = usePurchases();
-  const errorText = useErrorText();
   return (
     <QueryState query={query}>
       {(purchases) =>
@@ -31,7 +29,7 @@ export function Purchases() {
               ))}
             </Rows>
             {query.isFetchNextPageError && (
-              <Notice kind="error" title={errorText(query.error)} />
+              <FailureNotice error={query.error} />
             )}
             {query.hasNextPage && (
               <Button

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { Button } from '../../components/Button';
+import { FailureNotice } from '../../components/FailureNotice';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useTexts } from '../../locales/texts';
@@ -15,7 +16,6 @@ import {
 } from '../../services/accounts';
 import { hasCode } from '../../services/api-error';
 import { useServerInfo } from '../../services/reads';
-import { FailureNotice } from './FailureNotice';
 
 const RESEND_AFTER_SECONDS = 30;
 

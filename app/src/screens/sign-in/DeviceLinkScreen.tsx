@@ -1,10 +1,10 @@
 import { Button } from '../../components/Button';
+import { FailureNotice } from '../../components/FailureNotice';
 import { Text } from '../../components/Text';
 import { Redirect } from '../../navigation/Redirect';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useRedeemDeviceLink } from '../../services/accounts';
 import { signIn } from '../../services/credentials';
-import { FailureNotice } from './FailureNotice';
 import { SignInBackdrop } from './SignInBackdrop';
 
 /** Waits for a tap, so that a chat app's link preview cannot use the link up. */

@@ -1,12 +1,12 @@
 import type { Account } from '@tableside/core/api';
 import { Button } from '../../components/Button';
+import { FailureNotice } from '../../components/FailureNotice';
 import { Row, Rows } from '../../components/Row';
 import {
   useDeclineInvitation,
   useSwitchRestaurant,
 } from '../../services/accounts';
 import { roleList } from '../role-names';
-import { FailureNotice } from './FailureNotice';
 
 /** The person's restaurants and invitations. */
 export function Memberships({ account }: { account: Account }) {

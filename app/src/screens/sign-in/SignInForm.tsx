@@ -3,11 +3,11 @@ import { colors, radius, sizes, space } from '@tableside/design';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { FailureNotice } from '../../components/FailureNotice';
 import { TextBox } from '../../components/Field';
 import { useTexts } from '../../locales/texts';
 import { useAskForCode, type OnSignedIn } from '../../services/accounts';
 import { CodeEntry } from './CodeEntry';
-import { FailureNotice } from './FailureNotice';
 import { SocialButtons } from './SocialButtons';
 
 /** Needs an anonymous connection, since a wrong code is answered with 401. */

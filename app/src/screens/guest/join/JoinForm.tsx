@@ -7,12 +7,12 @@ import { TextBox } from '../../../components/Field';
 import { layout } from '../../../components/layout';
 import { Page } from '../../../components/Page';
 import { Text } from '../../../components/Text';
+import { useErrorText } from '../../../locales/error-text';
 import { useTexts } from '../../../locales/texts';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { font } from '../../../platform/fonts';
 import { useVisit } from '../../../services/credentials';
 import type { useJoinTable } from '../../../services/visit';
-import { useJoinErrorText } from './join-error';
 import { ScanPanel } from './ScanPanel';
 
 export function JoinForm({
@@ -21,7 +21,7 @@ export function JoinForm({
   joining: ReturnType<typeof useJoinTable>;
 }) {
   const { t } = useTexts();
-  const errorText = useJoinErrorText();
+  const errorText = useErrorText();
   const navigation = useAppNavigation();
   const visit = useVisit();
   const [typed, setTyped] = useState(joining.variables ?? '');

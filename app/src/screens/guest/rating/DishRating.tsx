@@ -3,12 +3,10 @@ import { LIMITS } from '@tableside/core/limits';
 import { space } from '@tableside/design';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { FailureNotice } from '../../../components/FailureNotice';
 import { TextBox } from '../../../components/Field';
-import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
-import { useErrorText } from '../../../locales/error-text';
 import { useTexts } from '../../../locales/texts';
-import { hasCode } from '../../../services/api-error';
 import { useRate } from '../../../services/ratings';
 import { StarPicker, Stars } from './Stars';
 
@@ -22,7 +20,6 @@ interface Props {
 
 export function DishRating({ name, given, draft, onChange }: Props) {
   const { t } = useTexts();
-  const errorText = useErrorText();
   const rate = useRate();
   const mine = rate.isPending || rate.isSuccess;
 
@@ -52,16 +49,7 @@ export function DishRating({ name, given, draft, onChange }: Props) {
             value={draft.comment}
             onChangeText={(comment) => onChange({ ...draft, comment })}
           />
-          {rate.error && (
-            <Notice
-              kind="error"
-              title={
-                hasCode(rate.error, 'already_rated')
-                  ? t('rating.taken')
-                  : errorText(rate.error)
-              }
-            />
-          )}
+          <FailureNotice error={rate.error} />
           <Button
             label={t('rating.send')}
             busy={rate.isPending}

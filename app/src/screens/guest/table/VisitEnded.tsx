@@ -2,6 +2,7 @@ import { space, widths } from '@tableside/design';
 import Heart from 'lucide-react-native/icons/heart';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { FailureNotice } from '../../../components/FailureNotice';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { Empty } from '../../../components/States';
@@ -12,14 +13,12 @@ import type { Visit } from '../../../services/credentials';
 import { useOrderItems, useRestaurant } from '../../../services/reads';
 import { useJoinTable } from '../../../services/visit';
 import { BillButton } from '../bill/BillButton';
-import { useJoinErrorText } from '../join/join-error';
 import { RatingAnswers } from '../rating/RatingAnswers';
 import { RateButton } from './RateButton';
 
 /** Stands in for the whole guest app. The table may have a new party, so joining again takes a tap. */
 export function VisitEnded({ visit }: { visit: Visit }) {
   const { t } = useTexts();
-  const errorText = useJoinErrorText();
   const navigation = useAppNavigation();
   const join = useJoinTable();
   const hasUnsent = useCart((cart) => cart.lines.length > 0 && !cart.pending);
@@ -34,7 +33,7 @@ export function VisitEnded({ visit }: { visit: Visit }) {
         <View style={styles.actions}>
           {!visit.expired && <RateServed />}
           {!visit.expired && <BillButton />}
-          {join.error && <Notice kind="error" title={errorText(join.error)} />}
+          <FailureNotice error={join.error} />
           <Button
             label={t('ended.joinAgain')}
             busy={join.isPending}

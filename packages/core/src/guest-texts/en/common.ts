@@ -8,12 +8,21 @@ export const common = {
   'common.clearSearch': 'Clear search',
   'common.noConnection': 'No connection',
   'common.tooSlow': 'The server is taking too long',
-  'common.tooOften': 'Too many tries. Wait a minute.',
+  'common.tooOften': 'Too many tries. Try again in %{minutes} min.',
   'common.failed': 'Something went wrong',
   'common.more': 'One more %{name}',
   'common.fewer': 'One less %{name}',
   'common.table': 'Table %{label}',
   'common.total': 'Total',
+  'refused.paid': 'This table’s bill is already paid. Please ask a waiter.',
+  'refused.billVoid': 'The table was reopened, so this bill no longer stands.',
+  'refused.billChanged': 'The bill has changed. Check its new total.',
+  'refused.charging':
+    'A card is being charged for this table. Try again in a moment.',
+  'refused.mail':
+    'The code could not be sent. You can order without signing in.',
+  'refused.server':
+    'The restaurant’s system cannot do this just now. Try again, or ask a waiter.',
   'tab.menu': 'Menu',
   'tab.cart': 'Cart',
   'tab.table': 'My table',

@@ -11,12 +11,21 @@ export const common: Area<typeof english> = {
   'common.clearSearch': '検索をクリア',
   'common.noConnection': '接続がありません',
   'common.tooSlow': 'サーバーの応答がありません',
-  'common.tooOften': '操作が多すぎます。1分ほどお待ちください。',
+  'common.tooOften': '操作が多すぎます。%{minutes}分後にお試しください。',
   'common.failed': '問題が発生しました',
   'common.more': '%{name}を1つ増やす',
   'common.fewer': '%{name}を1つ減らす',
   'common.table': 'テーブル %{label}',
   'common.total': '合計',
+  'refused.paid': 'このテーブルはお支払い済みです。店員にお声がけください。',
+  'refused.billVoid': 'ご注文が再開されたため、このお会計は無効になりました。',
+  'refused.billChanged': 'お会計が変わりました。新しい合計をご確認ください。',
+  'refused.charging':
+    'このテーブルのカード決済を処理しています。少ししてからお試しください。',
+  'refused.mail':
+    'コードを送信できませんでした。ログインしなくてもご注文いただけます。',
+  'refused.server':
+    'ただいまお店のシステムで処理できません。もう一度お試しいただくか、店員にお声がけください。',
   'tab.menu': 'メニュー',
   'tab.cart': 'カート',
   'tab.table': 'テーブル',

@@ -1,5 +1,5 @@
-import { Notice } from '../../components/Notice';
-import { useErrorText } from '../../locales/error-text';
+import { Notice } from './Notice';
+import { useErrorText } from '../locales/error-text';
 
 export function FailureNotice({ error }: { error: unknown }) {
   const errorText = useErrorText();
