@@ -121,7 +121,7 @@ test('a waiter reopens a table that asked for the bill, and removes one of its p
   await guest.call('POST /requests', { body: { type: 'bill' } });
   const waiter = await staffPage('waiter', FLOOR);
   await expect(waiter.getByTestId('floor-table')).toContainText(
-    /2 phones.*Wants bill/,
+    /2 phones.*Wants the bill/,
   );
   await press(waiter, 'Options for Table T1');
   await expectText(waiter, 'Nothing has been ordered yet.');

@@ -15,20 +15,13 @@ interface Props {
   tone: Tone;
   icon: LucideIcon;
   label: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A state, always as an icon and a word. Put it in a row: in a column it stretches. */
-export function Badge({ tone, icon: Icon, label, style }: Props) {
+export function Badge({ tone, icon: Icon, label }: Props) {
   const { text, fill, edge } = tones[tone];
   return (
-    <View
-      style={[
-        styles.badge,
-        { backgroundColor: fill, borderColor: edge },
-        style,
-      ]}
-    >
+    <View style={[styles.badge, { backgroundColor: fill, borderColor: edge }]}>
       <Icon size={sizes.tinyIcon} color={text} />
       <Text
         variant="secondary"

@@ -1,5 +1,5 @@
 import { colors, sizes, space } from '@tableside/design';
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Card } from './Card';
@@ -62,10 +62,10 @@ export function Rows({ children }: { children: ReactNode }) {
         children,
         (row, index) =>
           row && (
-            <Fragment>
+            <>
               {index > 0 && <Divider />}
               {row}
-            </Fragment>
+            </>
           ),
       )}
     </Card>

@@ -1,6 +1,7 @@
 import { colors, radius, space } from '@tableside/design';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 interface Props<T> {
   records: readonly T[];
@@ -19,7 +20,7 @@ export function RowList<T extends { id: string }>({
     <FlatList
       data={records}
       renderItem={({ item }) => draw(item)}
-      ItemSeparatorComponent={Hairline}
+      ItemSeparatorComponent={Divider}
       initialNumToRender={16}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
@@ -27,8 +28,6 @@ export function RowList<T extends { id: string }>({
     />
   );
 }
-
-const Hairline = () => <View style={styles.hairline} />;
 
 const styles = StyleSheet.create({
   card: {
@@ -39,5 +38,4 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  hairline: { height: 1, backgroundColor: colors.hairline },
 });

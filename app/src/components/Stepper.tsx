@@ -14,7 +14,6 @@ interface Props {
   value: number;
   onChange: (value: number) => void;
   min?: number;
-  max?: number;
   disabled?: boolean;
   moreRef?: Ref<View>;
 }
@@ -24,7 +23,6 @@ export function Stepper({
   value,
   onChange,
   min = 0,
-  max = LIMITS.lineQty,
   disabled,
   moreRef,
 }: Props) {
@@ -44,7 +42,7 @@ export function Stepper({
         ref={moreRef}
         icon={Plus}
         label={t('common.more', { name })}
-        disabled={disabled || value >= max}
+        disabled={disabled || value >= LIMITS.lineQty}
         onPress={() => onChange(value + 1)}
       />
     </View>

@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, use, useEffect } from 'react';
 import type { Connection } from './connection';
 import type { LiveStatus } from './socket';
 import { useObservable } from './use-observable';
@@ -20,15 +20,4 @@ export function useStayLive(wanted = true): void {
 
 export function useLiveStatus(): LiveStatus {
   return useObservable(useConnection().status);
-}
-
-/** The server's time, redrawing the caller every `everyMs`. */
-export function useServerNow(everyMs: number): number {
-  const { now } = useConnection();
-  const [time, setTime] = useState(now);
-  useEffect(() => {
-    const timer = setInterval(() => setTime(now()), everyMs);
-    return () => clearInterval(timer);
-  }, [now, everyMs]);
-  return time;
 }

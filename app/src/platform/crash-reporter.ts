@@ -1,5 +1,5 @@
 import { captureException, init, type ErrorEvent } from '@sentry/react-native';
-import { lastCrash } from '../components/ErrorBoundary';
+import type { Observable } from '../live/observable';
 
 /** Quoted text may be a guest's note; a table's path, a query or a long run of letters may be a secret. */
 const PRIVATE = /"[^"]*"|“[^”]*”|\/t\/\w+|\?\S+|[\w-]{40,}|\S+@\S+/g;
@@ -50,7 +50,10 @@ function scrub({
   };
 }
 
-export function reportCrashesTo(dsn: string): void {
+export function reportCrashesTo(
+  dsn: string,
+  lastCrash: Observable<unknown>,
+): void {
   init({
     dsn,
     // The native SDKs would send events of their own, past `beforeSend`.

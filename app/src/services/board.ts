@@ -5,7 +5,7 @@ import { createContext, use, useMemo } from 'react';
 import type { TapQueue } from '../live/tap-queue';
 import { itemsAfter, requestsAfter, type Tap } from '../live/taps';
 import { useObservable } from '../live/use-observable';
-import { useStaffName } from './formats';
+import { useItemTitle } from './formats';
 import { useOrderItems, useRequests } from './reads';
 
 export const TapQueueContext = createContext<TapQueue | null>(null);
@@ -44,12 +44,6 @@ export function useTap(): (...taps: Tap[]) => void {
     void impactAsync(ImpactFeedbackStyle.Medium);
     queue.push(...taps);
   };
-}
-
-/** "2 × Miso ramen", in the language that this device reads. */
-export function useItemTitle(): (item: OrderItem) => string {
-  const nameOf = useStaffName();
-  return (item) => `${item.qty} × ${nameOf(item.names)}`;
 }
 
 export function useTapItems(): (items: OrderItem[], to: Tap['to']) => void {

@@ -1,3 +1,4 @@
+import type { OrderItem } from '@tableside/core/api';
 import { moneyFormat, type MoneyFormat } from '@tableside/core/money';
 import {
   fallbackChain,
@@ -18,6 +19,16 @@ export function useMoney(): MoneyFormat {
       currency ? moneyFormat({ currency, currencyDigits }, lang) : () => '',
     [currency, currencyDigits, lang],
   );
+}
+
+/** Formats a tax rate: 8.2 is "8.2%". */
+export function usePercent(): (pct: number) => string {
+  const { lang } = useTexts();
+  return (pct) =>
+    (pct / 100).toLocaleString(lang, {
+      style: 'percent',
+      maximumFractionDigits: 3,
+    });
 }
 
 /** Formats an instant as a time of day at the restaurant. */
@@ -49,4 +60,10 @@ export function useNameIn(lang: string | null): (names: Texts) => string {
 export function useStaffName(): (names: Texts) => string {
   const [readingLang] = usePreference('readingLang');
   return useNameIn(readingLang);
+}
+
+/** "2 × Miso ramen", in the language that this device reads. */
+export function useItemTitle(): (item: OrderItem) => string {
+  const nameOf = useStaffName();
+  return (item) => `${item.qty} × ${nameOf(item.names)}`;
 }

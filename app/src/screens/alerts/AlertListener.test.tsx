@@ -1,9 +1,9 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { TapQueueProvider } from '../../services/TapQueueProvider';
 import { accountOf } from '../../testing/board';
 import { renderScreen } from '../../testing/render';
-import { TapQueueProvider } from '../kitchen/TapQueueProvider';
 import { AlertListener } from './AlertListener';
 
 let mockPermission = { granted: true, canAskAgain: true };

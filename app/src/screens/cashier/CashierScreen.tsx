@@ -2,13 +2,12 @@ import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { LiveSession } from '@tableside/core/api';
 import { tableName } from '@tableside/core/table-name';
 import { sizes } from '@tableside/design';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { Badge } from '../../components/Badge';
 import { layout } from '../../components/layout';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { SearchedRows } from '../../components/SearchedRows';
+import { SessionBadge } from '../../components/SessionBadge';
 import { Empty, QueryState } from '../../components/States';
 import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -72,11 +71,7 @@ function OpenTable({ session }: { session: LiveSession }) {
           onPress={open}
           style={[layout.row, { minHeight: sizes.touch }]}
         >
-          {status === 'paid' ? (
-            <Badge tone="served" icon={CircleCheck} label="Paid" />
-          ) : (
-            <Badge tone="warning" icon={ReceiptText} label="Wants the bill" />
-          )}
+          <SessionBadge status={status} />
         </Touchable>
       )}
     </Row>

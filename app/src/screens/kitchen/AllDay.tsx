@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useStaffName } from '../../services/formats';
-import { allDayCounts } from './tickets';
+import { allDayCounts } from './board-items';
 
 /** Always one line high, so that the tickets below never shift. */
 export function AllDay({ items }: { items: OrderItem[] }) {

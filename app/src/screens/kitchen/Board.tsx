@@ -7,12 +7,13 @@ import { useIsWide } from '../../components/layout';
 import { Place } from '../../components/SteadyButton';
 import { SteadyList } from '../../components/SteadyList';
 import { Text } from '../../components/Text';
+import { ticketsOf, type Ticket } from '../../ordering/ticket';
+import { inColumn } from './board-items';
 import { COLUMNS } from './columns';
 import { ColumnTabs } from './ColumnTabs';
 import { ColumnTitle } from './ColumnTitle';
 import { QueueTicket } from './QueueTicket';
 import { TicketDialog } from './TicketDialog';
-import { inColumn, ticketsOf, type Ticket } from './tickets';
 
 interface Props {
   items: OrderItem[];

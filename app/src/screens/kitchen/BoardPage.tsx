@@ -9,9 +9,15 @@ import { useObservable } from '../../live/use-observable';
 import { stayAwake } from '../../platform/stay-awake';
 import { useTapQueue, useTaps } from '../../services/board';
 import { SoundPrompt, useSoundBlocked } from '../alerts/SoundPrompt';
+import { counted } from '../counted';
+
+type Props = Pick<
+  ComponentProps<typeof Page>,
+  'title' | 'actions' | 'children'
+>;
 
 /** A page that is watched all through service: it stays awake, and says when taps have yet to be sent. */
-export function BoardPage({ children, ...page }: ComponentProps<typeof Page>) {
+export function BoardPage({ children, ...page }: Props) {
   useFocusEffect(stayAwake);
   const { waiting, refused } = useTaps();
   const stalled = useObservable(useTapQueue().stalled);
@@ -21,6 +27,7 @@ export function BoardPage({ children, ...page }: ComponentProps<typeof Page>) {
   return (
     <Page
       {...page}
+      maxWidth="100%"
       scroll={false}
       footer={
         (held > 0 || silent) && (
@@ -29,7 +36,7 @@ export function BoardPage({ children, ...page }: ComponentProps<typeof Page>) {
             {held > 0 && (
               <Notice
                 icon={CloudUpload}
-                title={`${held} ${held === 1 ? 'tap' : 'taps'} saved on this device, to be sent when the connection is back`}
+                title={`${counted(held, 'tap')} saved on this device, to be sent when the connection is back`}
               />
             )}
           </>

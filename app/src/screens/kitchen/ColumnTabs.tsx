@@ -9,8 +9,9 @@ import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useClock } from '../../live/use-clock';
+import { inColumn } from './board-items';
 import { COLUMNS } from './columns';
-import { inColumn, isLate } from './tickets';
+import { isLate } from './timing';
 
 const SWIPE_STARTS = 24;
 const SWIPE_COUNTS = 64;

@@ -10,11 +10,12 @@ import { SearchField } from '../../components/SearchField';
 import { Empty, QueryState } from '../../components/States';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
+import { ticketsOf, type Ticket } from '../../ordering/ticket';
 import { useTimeOfDay } from '../../services/formats';
 import { useOrderItems } from '../../services/reads';
 import { TicketFrame } from './TicketFrame';
 import { TicketLine } from './TicketLine';
-import { elapsed, ticketsOf, type Ticket } from './tickets';
+import { elapsed } from './timing';
 
 function searchTextOf(ticket: Ticket): string {
   const [{ tableLabel, orderNumber }] = ticket;

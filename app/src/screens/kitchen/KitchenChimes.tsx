@@ -1,7 +1,7 @@
 import { useOrderItems } from '../../services/reads';
 import { useArrivals } from '../alerts/use-arrivals';
 import { useChime } from '../alerts/use-chime';
-import { atStation } from './tickets';
+import { atStation } from './board-items';
 import { useStation } from './use-station';
 
 /** Chimes when this station gains an item or has one cancelled. */

@@ -3,11 +3,11 @@ import type { OrderItem } from '@tableside/core/api';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { speaker } from '../../platform/speaker';
+import { TapQueueProvider } from '../../services/TapQueueProvider';
 import { accountOf, isGuarded, pressSteady } from '../../testing/board';
 import { orderItem } from '../../testing/records';
 import { renderScreen } from '../../testing/render';
 import { QueueScreen } from './QueueScreen';
-import { TapQueueProvider } from './TapQueueProvider';
 
 jest.mock('expo-haptics', () => ({
   ImpactFeedbackStyle: {},

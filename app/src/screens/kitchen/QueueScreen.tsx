@@ -11,12 +11,12 @@ import { useRestaurant } from '../../services/reads';
 import { useHolds } from '../alerts/use-holds';
 import { AllDay } from './AllDay';
 import { Board } from './Board';
+import { atStation } from './board-items';
 import { BoardPage } from './BoardPage';
 import { KitchenChimes } from './KitchenChimes';
 import { PauseButton, PausedNotice } from './Pause';
 import { ReadingLanguage } from './ReadingLanguage';
 import { StationChips } from './StationChips';
-import { atStation } from './tickets';
 import { useStation } from './use-station';
 
 export function QueueScreen() {
@@ -67,7 +67,6 @@ export function QueueScreen() {
   return (
     <BoardPage
       title="Kitchen queue"
-      maxWidth="100%"
       actions={
         <>
           {wide && chips}

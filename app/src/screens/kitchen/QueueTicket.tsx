@@ -8,13 +8,15 @@ import { IconButton } from '../../components/IconButton';
 import { Place, SteadyButton } from '../../components/SteadyButton';
 import { Text } from '../../components/Text';
 import { useClock } from '../../live/use-clock';
-import { useItemTitle, useTapItems } from '../../services/board';
+import type { Ticket } from '../../ordering/ticket';
+import { useTapItems } from '../../services/board';
+import { useItemTitle } from '../../services/formats';
 import { COLUMNS } from './columns';
 import { Highlight } from './Highlight';
 import { TicketFrame } from './TicketFrame';
 import { TicketLine } from './TicketLine';
-import { isLate, timerText, type Ticket } from './tickets';
-import { Timer } from './Timer';
+import { ItemTimer } from './Timer';
+import { isLate } from './timing';
 
 interface Props {
   ticket: Ticket;
@@ -91,12 +93,7 @@ const OpenLine = memo(function OpenLine({
   return (
     <TicketLine
       item={item}
-      footnote={
-        <Timer
-          text={(now) => timerText(item, now)}
-          late={(now) => isLate(item, now)}
-        />
-      }
+      footnote={<ItemTimer item={item} />}
       action={
         <SteadyButton
           label={one}

@@ -1,9 +1,9 @@
 import { Dialog } from '../../components/Dialog';
 import { QueryState } from '../../components/States';
 import { Text } from '../../components/Text';
+import type { Ticket } from '../../ordering/ticket';
 import { useDishes } from '../../services/reads';
 import { DishSwitches } from './DishSwitches';
-import type { Ticket } from './tickets';
 
 export function TicketDialog({
   ticket,

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { useItemTitle } from '../../services/board';
-import { useStaffName } from '../../services/formats';
+import { useItemTitle, useStaffName } from '../../services/formats';
 
 interface Props {
   item: OrderItem;

@@ -1,7 +1,7 @@
 import type { OrderItem } from '@tableside/core/api';
 import { useCategories } from '../../services/reads';
 import { usePreference } from '../../store/hooks';
-import { stationsOf } from './tickets';
+import { stationsOf } from './board-items';
 
 /** This device's station. One that has been renamed or removed falls back to all, so that no ticket is hidden. */
 export function useStation(items: OrderItem[] = []) {

@@ -6,7 +6,7 @@ import { Page } from '../../components/Page';
 import { QueryState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useDashboard } from '../../services/reports';
-import { counted } from '../admin/menu/counted';
+import { counted } from '../counted';
 import { Complaints } from './Complaints';
 import { duration } from './duration';
 import { Panel, PanelRow } from './Panel';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useMoney } from '../../services/formats';
-import { counted } from '../admin/menu/counted';
+import { counted } from '../counted';
 import { duration } from './duration';
 
 const SHORT_FIGURE = 9;

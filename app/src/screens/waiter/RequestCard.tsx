@@ -9,8 +9,8 @@ import { Text } from '../../components/Text';
 import { useTap } from '../../services/board';
 import { ALERT_KINDS } from '../alerts/alert-kinds';
 import { Highlight } from '../kitchen/Highlight';
-import { elapsed } from '../kitchen/tickets';
 import { Timer } from '../kitchen/Timer';
+import { elapsed } from '../kitchen/timing';
 
 const TYPES = {
   callWaiter: { ...ALERT_KINDS.waiterCalled, stripe: colors.call },

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { layout, useIsWide } from '../../components/layout';
 import { SteadyList, type Entry } from '../../components/SteadyList';
 import { Text } from '../../components/Text';
+import { ticketsOf, type Ticket } from '../../ordering/ticket';
 import { QueueTicket } from '../kitchen/QueueTicket';
-import { ticketsOf, type Ticket } from '../kitchen/tickets';
 import { RequestCard } from './RequestCard';
 import { UnstartedTicket } from './UnstartedTicket';
 

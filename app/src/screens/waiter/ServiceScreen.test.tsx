@@ -1,10 +1,10 @@
 import { expect, test } from '@jest/globals';
 import type { ServiceRequest } from '@tableside/core/api';
 import { screen, waitFor } from '@testing-library/react-native';
+import { TapQueueProvider } from '../../services/TapQueueProvider';
 import { accountOf, pressSteady } from '../../testing/board';
 import { orderItem } from '../../testing/records';
 import { renderScreen } from '../../testing/render';
-import { TapQueueProvider } from '../kitchen/TapQueueProvider';
 import { ServiceScreen } from './ServiceScreen';
 
 const call: ServiceRequest = {

@@ -7,10 +7,10 @@ import { Place } from '../../components/SteadyButton';
 import { useLiveStatus } from '../../live/hooks';
 import {
   useBoardItems,
-  useItemTitle,
   useOpenRequests,
   useTapItems,
 } from '../../services/board';
+import { useItemTitle } from '../../services/formats';
 import { useRequests } from '../../services/reads';
 import { useArrivals } from '../alerts/use-arrivals';
 import { useChime } from '../alerts/use-chime';
@@ -34,7 +34,7 @@ export function ServiceScreen() {
   );
 
   return (
-    <BoardPage title="Service" maxWidth="100%" actions={<ReadingLanguage />}>
+    <BoardPage title="Service" actions={<ReadingLanguage />}>
       <QueryState query={open}>
         {(requests) => (
           <QueryState query={board}>

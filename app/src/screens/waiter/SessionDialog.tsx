@@ -10,9 +10,8 @@ import { QueryState } from '../../components/States';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { useErrorText } from '../../locales/error-text';
-import { useItemTitle } from '../../services/board';
 import { useMoveSession, useReopenSession } from '../../services/floor';
-import { useStaffName } from '../../services/formats';
+import { useItemTitle, useStaffName } from '../../services/formats';
 import { useOrderItems } from '../../services/reads';
 import { Phones } from './Phones';
 

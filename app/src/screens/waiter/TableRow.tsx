@@ -1,25 +1,16 @@
 import type { LiveSession, Table } from '@tableside/core/api';
 import { tableName } from '@tableside/core/table-name';
-import Check from 'lucide-react-native/icons/check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
+import { SessionBadge } from '../../components/SessionBadge';
 import { showToast } from '../../components/Toast';
 import { useErrorText } from '../../locales/error-text';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useOpenTable } from '../../services/floor';
 import { useMoney, useTimeOfDay } from '../../services/formats';
-
-const BADGES = {
-  billRequested: { tone: 'warning', icon: ReceiptText, label: 'Wants bill' },
-  paid: { tone: 'served', icon: Check, label: 'Paid' },
-} as const;
-
-const counted = (count: number, thing: string) =>
-  `${count} ${thing}${count === 1 ? '' : 's'}`;
+import { counted } from '../counted';
 
 interface Props {
   table: Table;
@@ -34,7 +25,6 @@ export function TableRow({ table, session, onOpen }: Props) {
   const timeOfDay = useTimeOfDay();
   const money = useMoney();
   const name = tableName(table.label);
-  const status = session?.status;
 
   async function order() {
     const { id } =
@@ -59,9 +49,7 @@ export function TableRow({ table, session, onOpen }: Props) {
       detail={facts.join(' · ')}
       onPress={session && (() => onOpen(session.id))}
     >
-      {(status === 'billRequested' || status === 'paid') && (
-        <Badge {...BADGES[status]} />
-      )}
+      {session && <SessionBadge status={session.status} />}
       {session && (
         <IconButton
           icon={EllipsisVertical}
@@ -69,7 +57,7 @@ export function TableRow({ table, session, onOpen }: Props) {
           onPress={() => onOpen(session.id)}
         />
       )}
-      {status !== 'paid' && (
+      {session?.status !== 'paid' && (
         <Button
           look={session ? 'filled' : 'outlined'}
           label="Order"

@@ -1,11 +1,11 @@
 import type { OrderItem } from '@tableside/core/api';
 import { tones } from '@tableside/design';
 import { Button } from '../../components/Button';
-import { useItemTitle } from '../../services/board';
+import type { Ticket } from '../../ordering/ticket';
+import { useItemTitle } from '../../services/formats';
 import { TicketFrame } from '../kitchen/TicketFrame';
 import { TicketLine } from '../kitchen/TicketLine';
-import { isLate, timerText, type Ticket } from '../kitchen/tickets';
-import { Timer } from '../kitchen/Timer';
+import { ItemTimer } from '../kitchen/Timer';
 
 interface Props {
   ticket: Ticket;
@@ -20,12 +20,7 @@ export function UnstartedTicket({ ticket, onCancel }: Props) {
         <TicketLine
           key={item.id}
           item={item}
-          footnote={
-            <Timer
-              text={(now) => timerText(item, now)}
-              late={(now) => isLate(item, now)}
-            />
-          }
+          footnote={<ItemTimer item={item} />}
           action={
             <Button
               look="outlined"

@@ -1,28 +1,17 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { Notice } from '../../../components/Notice';
 import { QueryState } from '../../../components/States';
-import { useLiveStatus } from '../../../live/hooks';
-import { useTexts } from '../../../locales/texts';
+import { useMenuName } from '../../../ordering/item-names';
 import { useBill } from '../../../services/bills';
-import { useMenuName } from '../table/use-qty-name';
+import { StaleNotice } from '../StaleNotice';
 import { BillView } from './BillView';
 import { PaymentNotice } from './notices';
 
 export function GuestBill() {
-  const { t } = useTexts();
   const nameOf = useMenuName();
-  const offline = useLiveStatus() === 'offline';
   return (
     <QueryState query={useBill()}>
       {(bill) => (
         <>
-          {offline && bill.status !== 'paid' && (
-            <Notice
-              icon={WifiOff}
-              title={t('common.noConnection')}
-              message={t('table.stale')}
-            />
-          )}
+          {bill.status !== 'paid' && <StaleNotice />}
           <PaymentNotice bill={bill} />
           <BillView bill={bill} nameOf={nameOf} />
         </>

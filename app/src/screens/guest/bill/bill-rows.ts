@@ -1,7 +1,7 @@
 import type { Bill } from '@tableside/core/api';
 import type { Texts } from '@tableside/core/translation';
 import { useTexts } from '../../../locales/texts';
-import { useMoney } from '../../../services/formats';
+import { useMoney, usePercent } from '../../../services/formats';
 
 export interface BillRow {
   id: string;
@@ -15,12 +15,9 @@ export function useBillRows(
   bill: Bill,
   nameOf: (names: Texts) => string,
 ): Record<'lines' | 'sums', BillRow[]> {
-  const { t, lang } = useTexts();
+  const { t } = useTexts();
   const money = useMoney();
-  const rate = new Intl.NumberFormat(lang, {
-    style: 'percent',
-    maximumFractionDigits: 3,
-  }).format(bill.taxPct / 100);
+  const rate = usePercent()(bill.taxPct);
   const sum = (id: string, label: string, minor: number): BillRow => ({
     id,
     label,

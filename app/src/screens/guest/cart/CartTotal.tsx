@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { layout } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { useTexts } from '../../../locales/texts';
-import { useMoney } from '../../../services/formats';
+import { useMoney, usePercent } from '../../../services/formats';
 import { useRestaurant } from '../../../services/reads';
 
 /** The price of some lines, and whether tax is still to come. */
@@ -13,13 +13,10 @@ export function CartTotal({
   label?: string;
   totalMinor: number;
 }) {
-  const { t, lang } = useTexts();
+  const { t } = useTexts();
   const money = useMoney();
   const { taxPct = 0, pricesIncludeTax } = useRestaurant().data ?? {};
-  const rate = (taxPct / 100).toLocaleString(lang, {
-    style: 'percent',
-    maximumFractionDigits: 3,
-  });
+  const rate = usePercent()(taxPct);
   return (
     <View>
       <View style={layout.spread}>

@@ -3,10 +3,10 @@ import { Notice } from '../../../components/Notice';
 import { useObservable } from '../../../live/use-observable';
 import { useErrorText } from '../../../locales/error-text';
 import { useTexts } from '../../../locales/texts';
+import { useQtyName } from '../../../ordering/item-names';
 import { useOrdering } from '../../../ordering/ordering-context';
 import { useCart } from '../../../ordering/use-cart';
 import { useRestaurant } from '../../../services/reads';
-import { useQtyName } from '../table/use-qty-name';
 import type { CheckedLine } from './use-checked-lines';
 
 /** Why the table cannot order just now, if it cannot. */

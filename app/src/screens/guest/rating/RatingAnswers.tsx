@@ -1,8 +1,8 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { Notice } from '../../../components/Notice';
 import { useTexts } from '../../../locales/texts';
+import { useMenuName } from '../../../ordering/item-names';
 import { useRatings } from '../../../services/ratings';
-import { useMenuName } from '../table/use-qty-name';
 
 export function RatingAnswers() {
   const { t } = useTexts();

@@ -6,8 +6,8 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Dialog } from '../../../components/Dialog';
 import { QueryState } from '../../../components/States';
 import { useTexts } from '../../../locales/texts';
+import { useMenuName } from '../../../ordering/item-names';
 import { useRatings } from '../../../services/ratings';
-import { useMenuName } from '../table/use-qty-name';
 import { DishRating } from './DishRating';
 
 interface Props {

@@ -9,26 +9,24 @@ import { Card } from '../../../components/Card';
 import { layout } from '../../../components/layout';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { Text } from '../../../components/Text';
-import { useServerNow } from '../../../live/hooks';
+import { useClock } from '../../../live/use-clock';
 import { useTexts } from '../../../locales/texts';
+import { useMenuName, useQtyName } from '../../../ordering/item-names';
 import { useOrdering } from '../../../ordering/ordering-context';
+import type { Ticket } from '../../../ordering/ticket';
 import { waitEstimate } from '../../../ordering/wait-estimate';
 import { useTimeOfDay } from '../../../services/formats';
 import { RateButton } from './RateButton';
 import { useOrderAgain } from './use-order-again';
-import { useMenuName, useQtyName } from './use-qty-name';
-
-const ESTIMATE_TICK_MS = 10_000;
 
 /** An order's stripe has the colour of the first of these that one of its items is in. */
 const STRIPE_ORDER: ItemStatus[] = ['preparing', 'new', 'ready', 'served'];
 
-export function OrderCard({ items }: { items: OrderItem[] }) {
+export function OrderCard({ items }: { items: Ticket }) {
   const { t } = useTexts();
   const { status } = useOrdering();
   const orderAgain = useOrderAgain();
   const [first] = items;
-  if (!first) return null;
 
   const title = t('table.order', { number: first.orderNumber });
   const stripe =
@@ -48,7 +46,7 @@ export function OrderCard({ items }: { items: OrderItem[] }) {
         <Text variant="name" weight="bold" heading={2}>
           {title}
         </Text>
-        <Timing sentAt={first.sentAt} items={items} />
+        <Timing items={items} />
       </View>
       <Divider />
       <View role="list" aria-live="polite" style={layout.stack}>
@@ -83,18 +81,19 @@ export function OrderCard({ items }: { items: OrderItem[] }) {
   );
 }
 
-function Timing({ sentAt, items }: { sentAt: string; items: OrderItem[] }) {
+function Timing({ items }: { items: Ticket }) {
   const { t } = useTexts();
   const timeOfDay = useTimeOfDay();
-  const wait = waitEstimate(items, useServerNow(ESTIMATE_TICK_MS));
-  const words =
-    wait &&
-    (wait.kind === 'late'
+  const words = useClock((now) => {
+    const wait = waitEstimate(items, now);
+    if (!wait) return '';
+    return wait.kind === 'late'
       ? t('wait.late')
-      : t(`wait.${wait.kind}`, { minutes: wait.minutes }));
+      : t(`wait.${wait.kind}`, { minutes: wait.minutes });
+  });
   return (
     <Text variant="secondary" style={layout.shrink}>
-      {[timeOfDay(sentAt), words].filter(Boolean).join(' · ')}
+      {[timeOfDay(items[0].sentAt), words].filter(Boolean).join(' · ')}
     </Text>
   );
 }

@@ -1,10 +1,10 @@
 import type { OrderItem } from '@tableside/core/api';
 import { showToast } from '../../../components/Toast';
 import { useTexts } from '../../../locales/texts';
+import { useMenuName } from '../../../ordering/item-names';
 import { lineProblem } from '../../../ordering/line-problem';
 import { useOrdering } from '../../../ordering/ordering-context';
 import { useCartActions } from '../../../ordering/use-cart';
-import { useMenuName } from './use-qty-name';
 
 /** Puts items back in the cart at today's prices, and names those that can no longer be had. */
 export function useOrderAgain(): (items: OrderItem[]) => Promise<void> {

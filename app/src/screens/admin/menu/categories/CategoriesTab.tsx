@@ -11,7 +11,7 @@ import {
   useOrderCategories,
   type EditableMenu,
 } from '../../../../services/menu-editor';
-import { dishCount } from '../counted';
+import { dishCount } from '../../../counted';
 import { dishesByCategory } from '../menu-order';
 import { RecordButtons, type RecordAction } from '../RecordButtons';
 import { ReorderDialog } from '../ReorderDialog';

@@ -9,7 +9,7 @@ import {
   useDeleteCategory,
   type EditableMenu,
 } from '../../../../services/menu-editor';
-import { dishCount } from '../counted';
+import { dishCount } from '../../../counted';
 
 const DELETE_DISHES = 'delete';
 

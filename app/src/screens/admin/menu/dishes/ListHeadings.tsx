@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from '../../../../components/IconButton';
 import { layout } from '../../../../components/layout';
 import { Text } from '../../../../components/Text';
-import { dishCount } from '../counted';
+import { dishCount } from '../../../counted';
 import { columns } from './dish-columns';
 
 export function ColumnHeadings({ previewing }: { previewing: boolean }) {

@@ -14,8 +14,8 @@ import {
   useDeleteTimeSlot,
   type EditableMenu,
 } from '../../../../services/menu-editor';
+import { dishCount } from '../../../counted';
 import { hoursText } from '../clock-texts';
-import { dishCount } from '../counted';
 import { RecordButtons, type RecordAction } from '../RecordButtons';
 import { TabScroll } from '../TabScroll';
 import { TimeSlotDialog } from './TimeSlotDialog';

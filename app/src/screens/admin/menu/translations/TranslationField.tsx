@@ -5,7 +5,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextBox } from '../../../../components/Field';
 import { Text } from '../../../../components/Text';
-import { counted } from '../counted';
+import { counted } from '../../../counted';
 import { writingIn } from '../writing-direction';
 import { isMissing, type TranslationRow } from './translation-table';
 import type { Draft, TranslationDrafts } from './use-translation-drafts';

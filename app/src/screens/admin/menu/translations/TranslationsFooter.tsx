@@ -13,7 +13,7 @@ import {
   useSaveTranslations,
   type EditableMenu,
 } from '../../../../services/menu-editor';
-import { counted } from '../counted';
+import { counted } from '../../../counted';
 import { sourceTexts } from './translation-table';
 import type { TranslationDrafts } from './use-translation-drafts';
 

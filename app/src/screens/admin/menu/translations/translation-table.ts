@@ -17,7 +17,7 @@ import {
   pickText,
 } from '@tableside/core/translation';
 import type { EditableMenu } from '../../../../services/menu-editor';
-import { counted } from '../counted';
+import { counted } from '../../../counted';
 import { dishesByCategory } from '../menu-order';
 
 /** A text in the default language, with the name of the record that it belongs to. */

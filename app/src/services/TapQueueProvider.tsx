@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { useConnection } from '../../live/hooks';
-import { createTapQueue } from '../../live/tap-queue';
-import { TapQueueContext } from '../../services/board';
-import { useAccount } from '../../services/reads';
+import { useConnection } from '../live/hooks';
+import { createTapQueue } from '../live/tap-queue';
+import { TapQueueContext } from './board';
+import { useAccount } from './reads';
 
 /** Taps are stored per person and restaurant, so they are never sent in someone else's name. */
 export function TapQueueProvider({ children }: { children: ReactNode }) {

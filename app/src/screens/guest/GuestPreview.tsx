@@ -2,13 +2,13 @@ import { surfaces } from '@tableside/design';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { SurfaceContext } from '../components/Theme';
-import { showToast } from '../components/Toast';
-import { DishScreen } from '../screens/guest/dish/DishScreen';
-import { MenuScreen } from '../screens/guest/menu/MenuScreen';
-import { carts } from '../store/carts';
-import type { OrderingTarget } from './ordering-context';
-import { OrderingProvider } from './OrderingProvider';
+import { SurfaceContext } from '../../components/Theme';
+import { showToast } from '../../components/Toast';
+import { DishScreen } from './dish/DishScreen';
+import { MenuScreen } from './menu/MenuScreen';
+import { carts } from '../../store/carts';
+import type { OrderingTarget } from '../../ordering/ordering-context';
+import { OrderingProvider } from '../../ordering/OrderingProvider';
 
 interface Props {
   /** An ISO instant; without it, now. */

@@ -1,7 +1,7 @@
 import type { OrderItem } from '@tableside/core/api';
-import { useTexts } from '../../../locales/texts';
-import { useOrderingMenu } from '../../../ordering/ordering-context';
-import { useNameIn } from '../../../services/formats';
+import { useTexts } from '../locales/texts';
+import { useOrderingMenu } from './ordering-context';
+import { useNameIn } from '../services/formats';
 
 /** Picks an ordered item's names in the menu's language. */
 export function useMenuName() {

@@ -1,17 +1,9 @@
 import { ITEM_STATUSES, QUEUE_STATUSES } from '@tableside/core/item-status';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { ticketsOf } from '../../ordering/ticket';
 import { orderItem } from '../../testing/records';
-import {
-  allDayCounts,
-  atStation,
-  inColumn,
-  stationsOf,
-  ticketsOf,
-  timerText,
-} from './tickets';
-
-const SENT = Date.parse(orderItem().sentAt);
+import { allDayCounts, atStation, inColumn, stationsOf } from './board-items';
 
 test('every item on the board is on exactly one ticket, and at some station', () => {
   const fields = fc.record({
@@ -56,20 +48,4 @@ test('all-day counts add up only what is still to cook, most first', () => {
     { dishId: 'soup', qty: 5 },
     { dishId: 'tea', qty: 1 },
   ]);
-});
-
-test.each([
-  [{ avgCookMin: 12 }, 108, '1:48 of 12 min'],
-  [{ avgCookMin: 12 }, 720, '12:00 of 12 min'],
-  [{ avgCookMin: 12 }, 721, '12:01 of 12 min · Late'],
-  [{}, 3965, '1:06:05'],
-  [{}, 26 * 3600, '26:00:00'],
-  [{}, -3, '0:00'],
-  [
-    { avgCookMin: 1, status: 'ready', statusAt: '2027-01-15T12:10:00Z' },
-    620,
-    'Waiting 0:20',
-  ],
-] as const)('the timer of %j after %i s reads %s', (fields, seconds, text) => {
-  expect(timerText(orderItem(fields), SENT + seconds * 1000)).toBe(text);
 });
