@@ -83,7 +83,7 @@ test('acceptance check 11: a declined test card leaves the bill unpaid and the s
   await expect(button(phone, 'Pay €22.00')).toHaveCount(0);
 });
 
-test('cash shows its change, the receipt keeps names as text, and closing frees the table', async ({
+test('cash shows its change, the receipt keeps names as text, and closing frees the table, with the receipt still to hand', async ({
   restaurant,
   staffPage,
 }) => {
@@ -115,6 +115,12 @@ test('cash shows its change, the receipt keeps names as text, and closing frees 
   ]);
   await press(till, 'Close table');
   await expect(till.getByText('No open tables')).toBeVisible();
+
+  await till.reload();
+  await press(till, 'Print its receipt');
+  await expect(till.frameLocator('#print-frame').locator('body')).toContainText(
+    /Receipt · Table T1.*Change\s+€28.00/s,
+  );
 });
 
 test('a cashier is told when the total moves, and when another has taken the bill', async ({

@@ -1,13 +1,13 @@
 import { colors, sizes, space, widths } from '@tableside/design';
-import { useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
-  KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
 import { BackButton } from './BackButton';
+import { KeyboardFrame } from './KeyboardFrame';
 import { layout } from './layout';
 import { Text } from './Text';
 import { useSurface } from './Theme';
@@ -38,9 +38,6 @@ export function Page({
   children,
 }: Props) {
   const column = [styles.column, { maxWidth }];
-  const frame = useRef<View>(null);
-  // KeyboardAvoidingView takes itself to start at the top of the window, but bars stand above it.
-  const [top, setTop] = useState(0);
   const short = useWindowDimensions().height < SHORT_WINDOW;
   const footerScrolls = scroll && short;
   const header = (
@@ -55,39 +52,29 @@ export function Page({
     </View>
   );
   return (
-    <View
-      ref={frame}
-      onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}
-      style={[layout.fill, { backgroundColor: useSurface().page }]}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={top}
-        style={layout.fill}
-      >
-        {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.scrolling]}
-          >
-            {header}
-            {children}
-            {footerScrolls && footer}
-          </ScrollView>
-        ) : (
-          <View style={[column, styles.fixed]}>
-            {header}
-            {children}
-          </View>
-        )}
-        {!!footer && !footerScrolls && (
-          <View style={styles.footer}>
-            <View style={column}>{footer}</View>
-          </View>
-        )}
-      </KeyboardAvoidingView>
-    </View>
+    <KeyboardFrame style={{ backgroundColor: useSurface().page }}>
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.scrolling]}
+        >
+          {header}
+          {children}
+          {footerScrolls && footer}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fixed]}>
+          {header}
+          {children}
+        </View>
+      )}
+      {!!footer && !footerScrolls && (
+        <View style={styles.footer}>
+          <View style={column}>{footer}</View>
+        </View>
+      )}
+    </KeyboardFrame>
   );
 }
 

@@ -1,6 +1,7 @@
 import { OrderItem, type ServiceRequest } from '@tableside/core/api';
 import { isFinalRefusal, type ApiError } from '../services/api-error';
 import { keys } from '../services/query-keys';
+import type { KeyValueStorage } from '../store/persistence';
 import type { Connection } from './connection';
 import { observable } from './observable';
 import { isOvertaken, type Tap, type WaitingTap } from './taps';
@@ -18,10 +19,7 @@ interface Taps {
 
 interface Options {
   connection: Connection;
-  storage: {
-    getItem: (key: string) => Promise<string | null>;
-    setItem: (key: string, value: string) => Promise<void>;
-  };
+  storage: KeyValueStorage;
   storageKey: string;
   retryMs?: number;
 }
@@ -144,7 +142,7 @@ export function createTapQueue({
       const { waiting } = state.get();
       const at = new Date(connection.now()).toISOString();
       const fresh = taps.filter(
-        (tap) => !waiting.some(({ id, to }) => id === tap.id && to === tap.to),
+        (tap) => !waiting.map(nameOf).includes(nameOf(tap)),
       );
       change({
         waiting: [...waiting, ...fresh.map((tap) => ({ ...tap, at }))],

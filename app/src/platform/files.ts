@@ -8,13 +8,10 @@ export interface PickedFile {
   mimeType?: string;
 }
 
-/** A multipart body with the file as its `file` part, after any other fields. */
-export async function uploadForm(
+export async function appendFile(
+  form: FormData,
   file: PickedFile,
-  fields: Record<string, string> = {},
-): Promise<FormData> {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+): Promise<void> {
   // React Native's FormData reads a part from its `uri`, which the DOM's types do not know of.
   const part = {
     uri: file.uri,
@@ -22,7 +19,6 @@ export async function uploadForm(
     type: file.mimeType ?? 'application/octet-stream',
   };
   form.append('file', part as unknown as Blob);
-  return form;
 }
 
 export async function saveFile(

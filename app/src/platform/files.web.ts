@@ -1,13 +1,10 @@
 import type { PickedFile } from './files';
 
-export async function uploadForm(
+export async function appendFile(
+  form: FormData,
   file: PickedFile,
-  fields: Record<string, string> = {},
-): Promise<FormData> {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+): Promise<void> {
   form.append('file', await (await fetch(file.uri)).blob(), file.name);
-  return form;
 }
 
 export async function saveFile(

@@ -1,11 +1,8 @@
-import type { SignedIn } from '@tableside/core/api';
 import { useMutation } from '@tanstack/react-query';
 import { useConnection } from '../live/hooks';
-import { useRead, useWrite } from './api-hooks';
+import { useWrite } from './api-hooks';
 import { signIn, useSignedIn } from './credentials';
 import { keys } from './query-keys';
-
-export type OnSignedIn = (signedIn: SignedIn) => void;
 
 export const useAskForCode = () => useWrite('POST /auth/email-code');
 export const useVerifyCode = () => useWrite('POST /auth/verify');
@@ -24,15 +21,3 @@ export function useSwitchRestaurant() {
     onSuccess: () => identity && signIn(identity),
   });
 }
-
-export const useCreateRestaurant = () =>
-  useWrite('POST /restaurants', [keys.account]);
-export const useSaveSettings = () =>
-  useWrite('PATCH /restaurant', [keys.restaurant]);
-
-export const useStaff = () => useRead(keys.staff, 'GET /staff');
-export const useInvite = () => useWrite('POST /staff', [keys.staff]);
-export const useSetPosition = () =>
-  useWrite('PUT /staff/:userId', [keys.staff, keys.account]);
-export const useCreateDeviceLink = () =>
-  useWrite('POST /staff/:userId/device-link');

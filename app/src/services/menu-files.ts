@@ -2,8 +2,9 @@ import { MENU_FILE_TYPES, type MenuFileFormat } from '@tableside/core/api';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useConnection } from '../live/hooks';
-import { saveFile, uploadForm, type PickedFile } from '../platform/files';
+import { saveFile, type PickedFile } from '../platform/files';
 import { WHOLE_MENU } from './menu-editor';
+import { uploadForm } from './upload-form';
 
 /** What the admin has overruled in how a file is read. */
 export interface ReadingChoices {

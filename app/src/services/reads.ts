@@ -10,6 +10,13 @@ export const useAccount = () =>
   useRead(keys.account, 'GET /auth/me', undefined, { staleTime: 0 });
 export const useRestaurant = () => useRead(keys.restaurant, 'GET /restaurant');
 export const useDishes = () => useRead(keys.dishes, 'GET /dishes');
+export const useDishAbsence = (id: string, enabled: boolean) =>
+  useRead(
+    keys.dishes,
+    'GET /menu/dishes/:id/absence',
+    { params: { id } },
+    { enabled, staleTime: 0 },
+  );
 export const useCategories = () => useRead(keys.categories, 'GET /categories');
 export const useTimeSlots = () => useRead(keys.timeSlots, 'GET /time-slots');
 export const useLanguages = () => useRead(keys.languages, 'GET /languages');

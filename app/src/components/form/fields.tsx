@@ -7,6 +7,7 @@ import {
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
+import { useRestaurant } from '../../services/reads';
 import { Field, TextBox, type TextBoxProps } from '../Field';
 import { Select, type SelectProps } from '../Select';
 import { Switch } from '../Switch';
@@ -97,6 +98,18 @@ export function NumberField<Values extends FieldValues, Output>({
       onChangeText={type}
       onBlur={onBlur}
       error={fieldState.error && (problem ?? fieldState.error.message)}
+    />
+  );
+}
+
+export function MoneyField<Values extends FieldValues, Output>(
+  props: Bound<Values, Output> & Pick<Amount, 'signed'> & TextBoxProps,
+) {
+  return (
+    <NumberField
+      {...props}
+      money
+      digits={useRestaurant().data?.currencyDigits}
     />
   );
 }

@@ -8,8 +8,7 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Row, Rows } from '../../components/Row';
 import { Empty, QueryState } from '../../components/States';
-import { showToast } from '../../components/Toast';
-import { useErrorText } from '../../locales/error-text';
+import { useFailureToast } from '../../components/use-failure-toast';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { StaffTabParams } from '../../navigation/routes';
 import { useInbox, useMarkRead, type InboxEntry } from '../../services/alerts';
@@ -28,14 +27,12 @@ export function InboxDialog({ onClose }: { onClose: () => void }) {
   const markRead = useMarkRead();
   const navigation = useAppNavigation();
   const timeOfDay = useTimeOfDay();
-  const errorText = useErrorText();
+  const showFailure = useFailureToast();
   const unreadIds = inbox.data?.flatMap((entry) => entry.unreadIds) ?? [];
 
   function read(ids: string[]) {
     if (ids.length === 0) return;
-    markRead
-      .mutateAsync({ body: { ids } })
-      .catch((error) => showToast(errorText(error), 'error'));
+    markRead.mutateAsync({ body: { ids } }).catch(showFailure);
   }
 
   function follow(entry: InboxEntry) {

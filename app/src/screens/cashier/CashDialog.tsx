@@ -2,10 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { PaymentInput, type Bill } from '@tableside/core/api';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { NumberField } from '../../components/form/fields';
+import { MoneyField } from '../../components/form/fields';
 import { FormDialog } from '../../components/form/FormDialog';
 import { usePayment } from '../../services/bills';
-import { useRestaurant } from '../../services/reads';
 import { NewTotalNotice } from '../guest/bill/notices';
 import { Figure } from './Figure';
 
@@ -37,12 +36,10 @@ export function CashDialog({
     >
       <NewTotalNotice payment={payment} />
       <Figure label="To pay" minor={payment.totalMinor} />
-      <NumberField
+      <MoneyField
         control={form.control}
         name="amountMinor"
         label="Cash received"
-        money
-        digits={useRestaurant().data?.currencyDigits}
         selectTextOnFocus
       />
       <Figure

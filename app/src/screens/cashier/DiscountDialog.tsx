@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { DiscountInput, type Bill } from '@tableside/core/api';
 import { useForm } from 'react-hook-form';
-import { NumberField } from '../../components/form/fields';
+import { MoneyField } from '../../components/form/fields';
 import { FormDialog } from '../../components/form/FormDialog';
 import { useSetDiscount } from '../../services/bills';
 import { useMoney } from '../../services/formats';
-import { useRestaurant } from '../../services/reads';
 
 export function DiscountDialog({
   bill,
@@ -29,13 +28,11 @@ export function DiscountDialog({
       }
       onClose={onClose}
     >
-      <NumberField
+      <MoneyField
         control={form.control}
         name="discountMinor"
         label="Amount off"
         hint={`Up to the subtotal, ${money(bill.subtotalMinor)}. Enter 0 to remove it.`}
-        money
-        digits={useRestaurant().data?.currencyDigits}
         selectTextOnFocus
       />
     </FormDialog>

@@ -13,6 +13,7 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import {
+  MoneyField,
   NumberField,
   SelectField,
   TextField,
@@ -22,7 +23,6 @@ import { layout } from '../../components/layout';
 import { showToast } from '../../components/Toast';
 import { hasCode } from '../../services/api-error';
 import { useRecordPurchase } from '../../services/inventory';
-import { useRestaurant } from '../../services/reads';
 
 const PurchaseForm = PurchaseInput.extend({
   date: z
@@ -41,7 +41,6 @@ export function PurchaseDialog({
   onClose: () => void;
 }) {
   const record = useRecordPurchase();
-  const digits = useRestaurant().data?.currencyDigits;
   // One key for the dialog: however often Save is tried, stock is added once.
   const [key] = useState(() => nanoid());
   const form = useForm({
@@ -99,12 +98,10 @@ export function PurchaseDialog({
               digits={3}
               style={layout.fill}
             />
-            <NumberField
+            <MoneyField
               control={control}
               name={`lines.${index}.costMinor`}
               label="Total cost"
-              money
-              digits={digits}
               style={layout.fill}
             />
           </View>

@@ -12,16 +12,11 @@ import { FormDialog } from '../../components/form/FormDialog';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/Toast';
-import { useErrorText } from '../../locales/error-text';
-import { useWrite } from '../../services/api-hooks';
-import { keys } from '../../services/query-keys';
+import { useFailureToast } from '../../components/use-failure-toast';
 import { useRestaurant } from '../../services/reads';
+import { useSetOrdering } from '../../services/restaurant';
 
-const ROUTE = 'PUT /restaurant/ordering';
 const TITLE = 'Pause ordering';
-
-const useSetOrdering = () => useWrite(ROUTE, [keys.restaurant]);
 
 export function PauseButton({ compact }: { compact?: boolean }) {
   const [asking, setAsking] = useState(false);
@@ -39,7 +34,7 @@ export function PauseButton({ compact }: { compact?: boolean }) {
 function PauseDialog({ onClose }: { onClose: () => void }) {
   const setOrdering = useSetOrdering();
   const form = useForm({
-    resolver: zodResolver(restaurantEndpoints[ROUTE].body),
+    resolver: zodResolver(restaurantEndpoints['PUT /restaurant/ordering'].body),
     defaultValues: { paused: true, message: '' },
   });
   return (
@@ -68,13 +63,10 @@ function PauseDialog({ onClose }: { onClose: () => void }) {
 export function PausedNotice() {
   const restaurant = useRestaurant().data;
   const setOrdering = useSetOrdering();
-  const errorText = useErrorText();
+  const showFailure = useFailureToast();
   if (!restaurant?.orderingPaused) return null;
   const resume = () =>
-    setOrdering.mutate(
-      { body: { paused: false } },
-      { onError: (error) => showToast(errorText(error), 'error') },
-    );
+    setOrdering.mutate({ body: { paused: false } }, { onError: showFailure });
   return (
     <Notice
       icon={CirclePause}

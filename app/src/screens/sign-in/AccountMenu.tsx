@@ -1,7 +1,7 @@
 import { colors, radius, sizes, widths } from '@tableside/design';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CountBadge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -18,18 +18,18 @@ export function AccountMenu() {
   if (!account) return null;
   const initials = (account.email ?? 'me').slice(0, 2).toUpperCase();
   return (
-    <>
+    <View>
       <Touchable
         aria-label={`Account ${initials}`}
         onPress={() => setOpen(true)}
         style={styles.avatar}
       >
         <Text weight="semibold">{initials}</Text>
-        <CountBadge
-          count={account.memberships.filter(({ accepted }) => !accepted).length}
-          style={styles.count}
-        />
       </Touchable>
+      <CountBadge
+        count={account.memberships.filter(({ accepted }) => !accepted).length}
+        style={styles.count}
+      />
       {open && (
         <Dialog
           title="Account"
@@ -49,7 +49,7 @@ export function AccountMenu() {
           <Memberships account={account} />
         </Dialog>
       )}
-    </>
+    </View>
   );
 }
 

@@ -9,23 +9,19 @@ import { Text } from '../../components/Text';
 import { useTexts } from '../../locales/texts';
 import { Direction } from '../../platform/Direction';
 import { font } from '../../platform/fonts';
-import {
-  useAskForCode,
-  useVerifyCode,
-  type OnSignedIn,
-} from '../../services/accounts';
+import { useAskForCode, useVerifyCode } from '../../services/accounts';
 import { hasCode } from '../../services/api-error';
+import { signIn } from '../../services/credentials';
 import { useServerInfo } from '../../services/reads';
 
 const RESEND_AFTER_SECONDS = 30;
 
 interface Props {
   email: string;
-  onSignedIn: OnSignedIn;
   onBack: () => void;
 }
 
-export function CodeEntry({ email, onSignedIn, onBack }: Props) {
+export function CodeEntry({ email, onBack }: Props) {
   const { t, lang } = useTexts();
   const boxes = useRef<OtpInputRef>(null);
   const [verify, resend] = [useVerifyCode(), useAskForCode()];
@@ -43,7 +39,7 @@ export function CodeEntry({ email, onSignedIn, onBack }: Props) {
     verify.mutate(
       { body: { email, code } },
       {
-        onSuccess: onSignedIn,
+        onSuccess: signIn,
         onError: (error) =>
           hasCode(error, 'unauthorised') && boxes.current?.clear(),
       },

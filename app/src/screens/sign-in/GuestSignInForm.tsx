@@ -1,12 +1,11 @@
 import { ConnectionProvider } from '../../services/ConnectionProvider';
-import { signIn } from '../../services/credentials';
 import { SignInForm } from './SignInForm';
 
 /** On a connection of its own, so that a wrong code's 401 does not end the guest's visit. */
 export function GuestSignInForm() {
   return (
     <ConnectionProvider>
-      <SignInForm onSignedIn={signIn} />
+      <SignInForm />
     </ConnectionProvider>
   );
 }

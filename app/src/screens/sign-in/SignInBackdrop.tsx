@@ -1,7 +1,6 @@
 import { colors, signInArt, space, surfaces, widths } from '@tableside/design';
 import type { ReactNode } from 'react';
 import {
-  KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -9,7 +8,7 @@ import {
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
-import { layout } from '../../components/layout';
+import { KeyboardFrame } from '../../components/KeyboardFrame';
 import { Text } from '../../components/Text';
 
 const [RUST, AMBER, OLIVE, SAGE] = signInArt;
@@ -50,7 +49,7 @@ export function SignInBackdrop({
   const side = Math.min(Math.max(width / 3.2, 170), height / 2);
   const beside = width > widths.form + 1.6 * side;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardFrame style={styles.page}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
@@ -70,12 +69,12 @@ export function SignInBackdrop({
           {children}
         </SafeAreaView>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { ...layout.fill, backgroundColor: surfaces.staff.page },
+  page: { backgroundColor: surfaces.staff.page },
   content: {
     flexGrow: 1,
     justifyContent: 'center',

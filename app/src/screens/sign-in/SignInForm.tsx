@@ -6,12 +6,12 @@ import { Button } from '../../components/Button';
 import { FailureNotice } from '../../components/FailureNotice';
 import { TextBox } from '../../components/Field';
 import { useTexts } from '../../locales/texts';
-import { useAskForCode, type OnSignedIn } from '../../services/accounts';
+import { useAskForCode } from '../../services/accounts';
 import { CodeEntry } from './CodeEntry';
 import { SocialButtons } from './SocialButtons';
 
 /** Needs an anonymous connection, since a wrong code is answered with 401. */
-export function SignInForm({ onSignedIn }: { onSignedIn: OnSignedIn }) {
+export function SignInForm() {
   const { t } = useTexts();
   const ask = useAskForCode();
   const [typed, setTyped] = useState('');
@@ -27,7 +27,7 @@ export function SignInForm({ onSignedIn }: { onSignedIn: OnSignedIn }) {
     return (
       <CodeEntry
         email={ask.variables.body.email}
-        onSignedIn={onSignedIn}
+
         onBack={ask.reset}
       />
     );
@@ -53,7 +53,7 @@ export function SignInForm({ onSignedIn }: { onSignedIn: OnSignedIn }) {
         busy={ask.isPending}
         onPress={submit}
       />
-      <SocialButtons onSignedIn={onSignedIn} />
+      <SocialButtons />
     </>
   );
 }

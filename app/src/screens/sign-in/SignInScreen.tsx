@@ -1,6 +1,5 @@
 import { Button } from '../../components/Button';
 import { useAppNavigation } from '../../navigation/hooks';
-import { signIn } from '../../services/credentials';
 import { useServerInfo } from '../../services/reads';
 import { DemoRoles } from './DemoRoles';
 import { SignInBackdrop } from './SignInBackdrop';
@@ -12,7 +11,7 @@ export function SignInScreen() {
   return (
     <SignInBackdrop title="Staff sign-in">
       {demo && <DemoRoles tableCode={demo.tableCode} />}
-      <SignInForm onSignedIn={signIn} />
+      <SignInForm />
       <Button
         look="plain"
         label="I’m a guest at a table"

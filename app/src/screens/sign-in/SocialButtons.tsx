@@ -11,7 +11,8 @@ import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useTexts } from '../../locales/texts';
-import { useSocialSignIn, type OnSignedIn } from '../../services/accounts';
+import { useSocialSignIn } from '../../services/accounts';
+import { signIn } from '../../services/credentials';
 import { useServerInfo } from '../../services/reads';
 
 // On the web the provider's popup returns to the sign-in page, and this hands its answer to the opener.
@@ -27,10 +28,6 @@ const TOKEN_PARAMS: Record<Provider, string> = {
   facebook: 'access_token',
 };
 
-interface Props {
-  onSignedIn: OnSignedIn;
-}
-
 type Flow = [
   request: unknown,
   result: AuthSessionResult | null,
@@ -40,8 +37,10 @@ type Flow = [
 function ProviderButton({
   provider,
   flow: [request, result, prompt],
-  onSignedIn,
-}: Props & { provider: Provider; flow: Flow }) {
+}: {
+  provider: Provider;
+  flow: Flow;
+}) {
   const { t } = useTexts();
   const { mutate, isPending, isError } = useSocialSignIn();
   const [blocked, setBlocked] = useState(false);
@@ -50,8 +49,8 @@ function ProviderButton({
       ? result.params[TOKEN_PARAMS[provider]]
       : undefined;
   useEffect(() => {
-    if (token) mutate({ body: { provider, token } }, { onSuccess: onSignedIn });
-  }, [provider, token, mutate, onSignedIn]);
+    if (token) mutate({ body: { provider, token } }, { onSuccess: signIn });
+  }, [provider, token, mutate]);
 
   const words = { provider: NAMES[provider] };
   return (
@@ -71,28 +70,26 @@ function ProviderButton({
   );
 }
 
-function GoogleButton({ clientId, ...props }: Props & { clientId: string }) {
+function GoogleButton({ clientId }: { clientId: string }) {
   return (
     <ProviderButton
       provider="google"
       flow={Google.useIdTokenAuthRequest({ clientId }, RETURN_TO)}
-      {...props}
     />
   );
 }
 
-function FacebookButton({ clientId, ...props }: Props & { clientId: string }) {
+function FacebookButton({ clientId }: { clientId: string }) {
   return (
     <ProviderButton
       provider="facebook"
       flow={Facebook.useAuthRequest({ clientId }, RETURN_TO)}
-      {...props}
     />
   );
 }
 
 /** A button for each provider that the server has set up. */
-export function SocialButtons(props: Props) {
+export function SocialButtons() {
   const { t } = useTexts();
   const info = useServerInfo().data;
   const googleId =
@@ -113,9 +110,9 @@ export function SocialButtons(props: Props) {
         <Text variant="secondary">{t('signIn.or')}</Text>
         <View style={styles.rule} />
       </View>
-      {!!googleId && <GoogleButton clientId={googleId} {...props} />}
+      {!!googleId && <GoogleButton clientId={googleId} />}
       {!!info?.facebookAppId && (
-        <FacebookButton clientId={info.facebookAppId} {...props} />
+        <FacebookButton clientId={info.facebookAppId} />
       )}
     </>
   );

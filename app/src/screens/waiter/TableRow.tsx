@@ -5,8 +5,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { SessionBadge } from '../../components/SessionBadge';
-import { showToast } from '../../components/Toast';
-import { useErrorText } from '../../locales/error-text';
+import { useFailureToast } from '../../components/use-failure-toast';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useOpenTable } from '../../services/floor';
 import { useMoney, useTimeOfDay } from '../../services/formats';
@@ -21,7 +20,7 @@ interface Props {
 export function TableRow({ table, session, onOpen }: Props) {
   const navigation = useAppNavigation();
   const openTable = useOpenTable();
-  const errorText = useErrorText();
+  const showFailure = useFailureToast();
   const timeOfDay = useTimeOfDay();
   const money = useMoney();
   const name = tableName(table.label);
@@ -63,9 +62,7 @@ export function TableRow({ table, session, onOpen }: Props) {
           label="Order"
           aria-label={`Order for ${name}`}
           busy={openTable.isPending}
-          onPress={() =>
-            void order().catch((error) => showToast(errorText(error), 'error'))
-          }
+          onPress={() => void order().catch(showFailure)}
         />
       )}
     </Row>

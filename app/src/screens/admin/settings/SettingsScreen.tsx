@@ -9,8 +9,8 @@ import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/States';
 import { showToast } from '../../../components/Toast';
 import { useLeaveWarning } from '../../../platform/leave-warning';
-import { useSaveSettings } from '../../../services/accounts';
 import { useRestaurant } from '../../../services/reads';
+import { useSaveSettings } from '../../../services/restaurant';
 import { RestaurantFields } from '../RestaurantFields';
 
 export function SettingsScreen() {

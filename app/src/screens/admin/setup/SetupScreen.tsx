@@ -10,7 +10,7 @@ import { useSubmit } from '../../../components/form/use-submit';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { Text } from '../../../components/Text';
-import { useCreateRestaurant } from '../../../services/accounts';
+import { useCreateRestaurant } from '../../../services/restaurant';
 import { AccountMenu } from '../../sign-in/AccountMenu';
 import { COMMON_LANGUAGES } from '../languages/common-languages';
 import { RestaurantFields } from '../RestaurantFields';

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { Dialog } from '../../../components/Dialog';
 import { Failure, Loading } from '../../../components/States';
 import { Text } from '../../../components/Text';
-import { useCreateDeviceLink } from '../../../services/accounts';
+import { useCreateDeviceLink } from '../../../services/staff';
 import { LinkQr } from '../LinkQr';
 import type { Person } from './people';
 

@@ -3,7 +3,7 @@ import { StaffInput } from '@tableside/core/api';
 import { useController, useForm } from 'react-hook-form';
 import { TextField } from '../../../components/form/fields';
 import { FormDialog } from '../../../components/form/FormDialog';
-import { useInvite } from '../../../services/accounts';
+import { useInvite } from '../../../services/staff';
 import { RoleChoices } from './RoleChoices';
 
 export function InviteDialog({ onClose }: { onClose: () => void }) {

@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { toggled } from '../../../components/Chip';
 import { SwitchField } from '../../../components/form/fields';
 import { FormDialog } from '../../../components/form/FormDialog';
-import { useSetPosition } from '../../../services/accounts';
+import { useSetPosition } from '../../../services/staff';
 import type { Person } from './people';
 import { RoleChoices } from './RoleChoices';
 

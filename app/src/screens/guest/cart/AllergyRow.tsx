@@ -1,4 +1,4 @@
-import { ALLERGENS, type Allergen } from '@tableside/core/diet';
+import { ALLERGENS } from '@tableside/core/diet';
 import { colors, radius, sizes, space } from '@tableside/design';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -15,20 +15,8 @@ import { useSurface } from '../../../components/Theme';
 import { Touchable } from '../../../components/Touchable';
 import { useTexts } from '../../../locales/texts';
 import { useOrdering } from '../../../ordering/ordering-context';
-import { useCart } from '../../../ordering/use-cart';
 import { carts } from '../../../store/carts';
-import { usePreference } from '../../../store/hooks';
-
-/** What the kitchen will be told. A guest's filter is added in; a waiter's is not, since it outlasts the table. */
-export function useAllergies(): Allergen[] {
-  const { mode } = useOrdering();
-  const [filtered] = usePreference('avoidedAllergens');
-  const edits = useCart((cart) => cart.allergyEdits);
-  return ALLERGENS.filter(
-    (allergen) =>
-      edits[allergen] ?? (mode === 'guest' && filtered.includes(allergen)),
-  );
-}
+import { useAllergies } from './use-allergies';
 
 export function AllergyRow({ locked }: { locked: boolean }) {
   const { t } = useTexts();

@@ -13,16 +13,13 @@ import { useTexts } from '../../../locales/texts';
 import { useOrdering } from '../../../ordering/ordering-context';
 import { useCart } from '../../../ordering/use-cart';
 import { useMoney } from '../../../services/formats';
-import { AllergyRow, useAllergies } from './AllergyRow';
+import { AllergyRow } from './AllergyRow';
 import { CartLineRow } from './CartLineRow';
 import { CartTotal } from './CartTotal';
-import {
-  LeftOutNotice,
-  SendProblem,
-  SentNotice,
-  useOrderingStop,
-} from './notices';
+import { LeftOutNotice, SendProblem, SentNotice } from './notices';
+import { useAllergies } from './use-allergies';
 import { orderableOf, useCheckedLines } from './use-checked-lines';
+import { useOrderingStop } from './use-ordering-stop';
 
 /** The next screen has Call waiter and Request bill where Send is, and a double tap must not hit them. */
 const DOUBLE_TAP_MS = 500;

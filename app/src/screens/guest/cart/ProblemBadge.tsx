@@ -3,8 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Badge } from '../../../components/Badge';
 import { useTexts } from '../../../locales/texts';
 import { useOrdering } from '../../../ordering/ordering-context';
-import { useRead } from '../../../services/api-hooks';
-import { keys } from '../../../services/query-keys';
+import { useDishAbsence } from '../../../services/reads';
 
 export function ProblemBadge({
   dishId,
@@ -16,12 +15,7 @@ export function ProblemBadge({
   const { t } = useTexts();
   const gone = !useOrdering().dishes.has(dishId);
   // The menu shows only that a dish has gone, so the server is asked whether its time is over.
-  const absence = useRead(
-    keys.dishes,
-    'GET /menu/dishes/:id/absence',
-    { params: { id: dishId } },
-    { enabled: gone, staleTime: 0 },
-  );
+  const absence = useDishAbsence(dishId, gone);
   const reason =
     gone && absence.data?.reason === 'outOfSlot' ? 'outOfSlot' : problem;
   return (

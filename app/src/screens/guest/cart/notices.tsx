@@ -6,25 +6,8 @@ import { useTexts } from '../../../locales/texts';
 import { useQtyName } from '../../../ordering/item-names';
 import { useOrdering } from '../../../ordering/ordering-context';
 import { useCart } from '../../../ordering/use-cart';
-import { useRestaurant } from '../../../services/reads';
 import type { CheckedLine } from './use-checked-lines';
-
-/** Why the table cannot order just now, if it cannot. */
-export function useOrderingStop(): { title: string; message: string } | null {
-  const { t } = useTexts();
-  const { mode, status } = useOrdering();
-  const restaurant = useRestaurant().data;
-  if (mode === 'guest' && status === 'billRequested')
-    return { title: t('table.billRequested'), message: t('cart.askToReopen') };
-  if (status === 'paid')
-    return { title: t('table.paid'), message: t('cart.noMoreOrders') };
-  if (mode === 'guest' && restaurant?.orderingPaused)
-    return {
-      title: t('cart.paused'),
-      message: restaurant.pauseMessage || t('cart.kept'),
-    };
-  return null;
-}
+import { useOrderingStop } from './use-ordering-stop';
 
 /** What went to the kitchen, when the guest is still on the cart afterwards. */
 export function SentNotice() {

@@ -1,14 +1,10 @@
 import type { MenuDish } from '@tableside/core/api';
 import { colors, radius, sizes, space, surfaces } from '@tableside/design';
 import type { ReactNode, Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { BackButton } from '../../../components/BackButton';
 import { DishPhoto } from '../../../components/DishPhoto';
+import { KeyboardFrame } from '../../../components/KeyboardFrame';
 
 const SHEET_WIDTH = 640;
 
@@ -33,7 +29,7 @@ export function DishSheet({
 }: Props) {
   const floating = dish.photoUrl !== null;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardFrame style={styles.page}>
       <View style={styles.column}>
         <View style={floating ? styles.floatingBack : styles.back}>
           <BackButton
@@ -51,12 +47,12 @@ export function DishSheet({
         </ScrollView>
         <View style={styles.footer}>{footer}</View>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: surfaces.guest.page },
+  page: { backgroundColor: surfaces.guest.page },
   column: {
     flex: 1,
     width: '100%',

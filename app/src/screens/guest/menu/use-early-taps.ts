@@ -7,7 +7,7 @@ import { useCartActions } from '../../../ordering/use-cart';
 import { takeFirstScreen } from '../../../platform/first-screen';
 import type { EarlyTap } from '../../../platform/first-screen-types';
 import { usePreference } from '../../../store/hooks';
-import { useCallWaiter } from '../table/CallWaiterButton';
+import { useCallWaiter } from '../table/use-call-waiter';
 
 interface Controls {
   search: (text: string) => void;

@@ -2,25 +2,9 @@ import { colors, sizes } from '@tableside/design';
 import Bell from 'lucide-react-native/icons/bell';
 import { IconButton } from '../../../components/IconButton';
 import { showToast } from '../../../components/Toast';
-import { useErrorText } from '../../../locales/error-text';
 import { useTexts } from '../../../locales/texts';
 import { useOrdering } from '../../../ordering/ordering-context';
-import { useWrite } from '../../../services/api-hooks';
-import { keys } from '../../../services/query-keys';
-
-/** Safe to repeat: the server merges a call into one that is still open. */
-export function useCallWaiter(onCalled?: () => void): () => void {
-  const errorText = useErrorText();
-  const { mutate } = useWrite('POST /requests', [keys.requests]);
-  return () =>
-    mutate(
-      { body: { type: 'callWaiter' } },
-      {
-        onSuccess: onCalled,
-        onError: (error) => showToast(errorText(error), 'error'),
-      },
-    );
-}
+import { useCallWaiter } from './use-call-waiter';
 
 export function CallWaiterButton() {
   const { t } = useTexts();

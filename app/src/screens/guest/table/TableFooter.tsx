@@ -13,11 +13,10 @@ import { useTexts } from '../../../locales/texts';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useOrdering } from '../../../ordering/ordering-context';
 import { useCart } from '../../../ordering/use-cart';
-import { useWrite } from '../../../services/api-hooks';
-import { keys } from '../../../services/query-keys';
 import { useRequests } from '../../../services/reads';
+import { useMakeRequest } from '../../../services/requests';
 import { CartTotal } from '../cart/CartTotal';
-import { useCallWaiter } from './CallWaiterButton';
+import { useCallWaiter } from './use-call-waiter';
 
 export function TableFooter({ items }: { items: OrderItem[] }) {
   const { t } = useTexts();
@@ -28,10 +27,7 @@ export function TableFooter({ items }: { items: OrderItem[] }) {
     (request) => request.type === 'callWaiter',
   );
   const callWaiter = useCallWaiter();
-  const requestBill = useWrite('POST /requests', [
-    keys.requests,
-    keys.currentSession,
-  ]);
+  const requestBill = useMakeRequest();
   const [confirming, setConfirming] = useState(false);
   const hasBill = status !== 'open';
 

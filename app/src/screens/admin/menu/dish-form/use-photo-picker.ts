@@ -5,9 +5,9 @@ import {
 } from 'expo-image-picker';
 import { useState } from 'react';
 import { useErrorText } from '../../../../locales/error-text';
-import { uploadForm } from '../../../../platform/files';
 import { ApiError } from '../../../../services/api-error';
 import { useUploadPhoto } from '../../../../services/menu-editor';
+import { uploadForm } from '../../../../services/upload-form';
 
 export function usePhotoPicker(onUploaded: (photoUrl: string) => void) {
   const errorText = useErrorText();
