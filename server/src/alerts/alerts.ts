@@ -3,7 +3,7 @@ import { ALERT_TARGETS } from '@tableside/core/alert-targets';
 import type { StaffCaller } from '../accounts/callers';
 import { fromJson, newId, toIso, toJson } from '../db/columns';
 import type { AlertRow } from '../db/migrations/005-orders';
-import { prepared } from '../db/prepared';
+import { preparedWrite } from '../db/prepared';
 import type { Db } from '../db/schema';
 import type { Tx } from '../db/writer';
 import { announce } from '../live/announce';
@@ -16,7 +16,7 @@ const toAlert = (row: AlertRow): Alert => ({
   createdAt: toIso(row.createdAt),
 });
 
-const insertAlert = prepared((db, row: AlertRow) =>
+const insertAlert = preparedWrite((db, row: AlertRow) =>
   db.insertInto('alerts').values(row),
 );
 

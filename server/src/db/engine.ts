@@ -1,5 +1,19 @@
+import { CompiledQuery } from 'kysely';
 import type { ServerEvent } from '../live/event-bus';
 import type { Db } from './schema';
+
+/** A query with hints that spare PostgreSQL work and round trips. SQLite needs neither. */
+export interface Statement<Row = unknown> extends CompiledQuery<Row> {
+  /** Lets a connection plan it once. */
+  name?: string;
+  /** Its answer is not waited for. If it fails, so does the whole transaction. */
+  sendAhead?: boolean;
+}
+
+export const sentAhead = (sql: string): Statement => ({
+  ...CompiledQuery.raw(sql),
+  sendAhead: true,
+});
 
 /** What differs between SQLite and PostgreSQL; queries and migrations do not. */
 export interface Engine {

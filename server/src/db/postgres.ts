@@ -3,8 +3,9 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { EventBus } from '../live/event-bus';
 import { StartupError } from '../startup-error';
-import type { Engine } from './engine';
+import { sentAhead, type Engine } from './engine';
 import { openRelay } from './postgres-relay';
+import { writingOn } from './postgres-writing';
 import type { Db } from './schema';
 
 // Every bigint that we store is within the range of exact JavaScript integers.
@@ -31,7 +32,7 @@ export async function openPostgres(
     },
   );
 
-  const pool = new pg.Pool(settings);
+  const pool = new pg.Pool({ ...settings, pipeline: true });
   // Without listeners, a connection that breaks between queries would end the process.
   pool.on('error', (error) =>
     log.warn({ reason: error.message }, 'a database connection was lost'),
@@ -42,13 +43,23 @@ export async function openPostgres(
   return {
     db,
     laneOf: (scope) => scope,
-    transaction: (lane, run) =>
-      db.transaction().execute(async (transaction) => {
+    async transaction(lane, run) {
+      const client = await pool.connect();
+      const writing = writingOn(client);
+      try {
+        await writing.executeQuery(sentAhead('begin'));
         await sql`select pg_advisory_xact_lock(hashtextextended(${lane}, 0))`.execute(
-          transaction,
+          writing,
         );
-        await run(transaction);
-      }),
+        await run(writing);
+        await sql`commit`.execute(writing);
+      } catch (error) {
+        // Closing the connection rolls back.
+        client.release(true);
+        throw error;
+      }
+      client.release();
+    },
     relay: relay.send,
     async close() {
       await relay.close();

@@ -5,6 +5,7 @@ import { order } from '../testing/restaurant';
 import { scratchFolder } from '../testing/scratch-folder';
 import { listen } from '../testing/socket';
 import { startRestaurant, startServer } from '../testing/test-server';
+import { preparedWrite } from './prepared';
 
 const dataDir = () => ({ DATA_DIR: scratchFolder() });
 
@@ -67,6 +68,41 @@ test('a job that fails leaves no rows and no events, and its neighbours in the c
   expect(
     (await socket.received('topic.changed')).map(({ topic }) => topic),
   ).toEqual(['a', 'c']);
+});
+
+test('a write that fails after being sent ahead is never acknowledged, nor is anything lost with it', async () => {
+  const { server, owner, restaurant } = await startRestaurant();
+  const insertTable = preparedWrite((db, { label }) =>
+    db
+      .insertInto('dining_tables')
+      .values({
+        id: label,
+        restaurantId: restaurant.id,
+        label,
+        code: label,
+        seats: 2,
+      }),
+  );
+  const acknowledged = [];
+  const add = (label) =>
+    server.services
+      .write(restaurant.id, async (tx) => {
+        await insertTable(tx.db, { label });
+        if (label.endsWith('refused')) throw new Error('Refused.');
+      })
+      .then(
+        () => acknowledged.push(label),
+        () => undefined,
+      );
+
+  // Each repeated label breaks the key. Rolling the refused job back must not hide that.
+  await Promise.all(['a', 'a'].map(add));
+  await Promise.all(['b', 'b', 'c refused', 'd'].map(add));
+  await add('e');
+  expect(acknowledged).toContain('e');
+  expect((await owner.call('GET /tables')).map(({ label }) => label)).toEqual(
+    acknowledged,
+  );
 });
 
 test('a full disk is named, acknowledges nothing falsely, and the same send works once there is room', async () => {

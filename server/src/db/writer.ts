@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 import type { ServerEvent } from '../live/event-bus';
-import type { Engine } from './engine';
+import { sentAhead, type Engine } from './engine';
 import type { Db } from './schema';
 
 export interface SharedTx {
@@ -33,8 +33,8 @@ interface Job {
 }
 
 const MOST_JOBS_PER_COMMIT = 100;
-const SAVEPOINT = CompiledQuery.raw('savepoint job');
-const RELEASE = CompiledQuery.raw('release savepoint job');
+const SAVEPOINT = sentAhead('savepoint job');
+const RELEASE = sentAhead('release savepoint job');
 const ROLL_BACK = CompiledQuery.raw('rollback to savepoint job');
 
 export function createWriter(

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import type { FastifyReply } from 'fastify';
 import type { AnswerRow } from '../db/migrations/005-orders';
-import { prepared } from '../db/prepared';
+import { preparedRead, preparedWrite } from '../db/prepared';
 import type { Tx } from '../db/writer';
 import { conflict, type ApiError } from './api-error';
 
@@ -26,14 +26,14 @@ export const refused = (
   details: object,
 ): Answer => ({ status, body: JSON.stringify({ ...body, ...details }) });
 
-const findAnswer = prepared((db, key: Key) =>
+const findAnswer = preparedRead((db, key: Key) =>
   db
     .selectFrom('answers')
     .selectAll()
     .where((eb) => eb.and(key)),
 );
 
-const insertAnswer = prepared((db, row: AnswerRow) =>
+const insertAnswer = preparedWrite((db, row: AnswerRow) =>
   db.insertInto('answers').values(row),
 );
 
@@ -55,7 +55,7 @@ export async function answerOnce(
   work: () => Promise<Answer>,
 ): Promise<Answer> {
   const requestHash = hash('sha256', JSON.stringify(request), 'base64url');
-  const [first] = await findAnswer(tx.db, key);
+  const first = await findAnswer(tx.db, key);
   if (first?.requestHash === requestHash) return first;
   if (first?.requestHash === null) {
     throw conflict(
@@ -81,7 +81,7 @@ export async function settleKey(
   key: Key,
   retire: () => object,
 ): Promise<Answer> {
-  const [first] = await findAnswer(tx.db, key);
+  const first = await findAnswer(tx.db, key);
   if (first) return first;
   const answer = { status: 409, body: JSON.stringify(retire()) };
   await storeAnswer(tx, key, null, answer);

@@ -6,6 +6,7 @@ import type {
   StockLink,
 } from '@tableside/core/visibility';
 import type { Scope } from '../db/owned';
+import { preparedWrite } from '../db/prepared';
 import type { Tx } from '../db/writer';
 import { menuChanged, topicChanged } from '../live/announce';
 
@@ -64,6 +65,11 @@ function crossesAServing(
   return state(before) !== state(after);
 }
 
+const storeLevel = preparedWrite(
+  (db, { id, ...level }: StockLevel & { id: string }) =>
+    db.updateTable('stock_items').set(level).where('id', '=', id),
+);
+
 /** For stock that orders move. Menus refresh only if a guest would see a difference. */
 export async function storeStockLevels(
   tx: Tx,
@@ -73,12 +79,7 @@ export async function storeStockLevels(
 ): Promise<void> {
   const changed = [...after].filter(([id, level]) => level !== before.get(id));
   if (changed.length === 0) return;
-  for (const [id, level] of changed)
-    await tx.db
-      .updateTable('stock_items')
-      .set(level)
-      .where('id', '=', id)
-      .execute();
+  for (const [id, level] of changed) await storeLevel(tx.db, { id, ...level });
   topicChanged(tx, 'stock');
 
   for (const { stockLinks } of dishes) {

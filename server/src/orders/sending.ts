@@ -9,7 +9,7 @@ import { tradingDay } from '@tableside/core/local-time';
 import type { RestaurantCaller } from '../accounts/callers';
 import { assertNotBeingCharged, pendingPayments } from '../billing/bills';
 import type { OrderRow } from '../db/migrations/005-orders';
-import { prepared } from '../db/prepared';
+import { preparedRead, preparedWrite } from '../db/prepared';
 import type { Tx } from '../db/writer';
 import { conflict, notFound, type ApiError } from '../http/api-error';
 import { created, refused, type Answer } from '../http/idempotency';
@@ -22,7 +22,7 @@ import { storeOrder } from './store-order';
 
 export const NOTHING_SENT: SendOutcome = { order: null, excluded: [] };
 
-const orderingState = prepared(
+const orderingState = preparedRead(
   (
     db,
     { sessionId, restaurantId }: Pick<OrderRow, 'sessionId' | 'restaurantId'>,
@@ -46,7 +46,7 @@ const orderingState = prepared(
       .where('restaurantId', '=', restaurantId),
 );
 
-const storeOrderNumber = prepared(
+const storeOrderNumber = preparedWrite(
   (
     db,
     { id, ...latest }: { id: string; orderDay: string; orderNumber: number },
@@ -83,7 +83,7 @@ export async function sendOrder(
 ): Promise<Answer> {
   const { restaurantId, now } = tx;
   const sessionId = sessionIdFor(caller, input.sessionId);
-  const [state] = await orderingState(tx.db, { sessionId, restaurantId });
+  const state = await orderingState(tx.db, { sessionId, restaurantId });
   if (!state) throw notFound('Session');
   const catalog = await catalogs.forService(tx, state.menuVersion);
   const refusal = whyNotOrdering(caller, state.status, catalog.restaurant);

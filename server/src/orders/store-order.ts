@@ -9,7 +9,7 @@ import type {
   OrderItemRow,
   OrderRow,
 } from '../db/migrations/005-orders';
-import { prepared } from '../db/prepared';
+import { preparedWrite } from '../db/prepared';
 import type { Tx } from '../db/writer';
 import type { Catalog } from '../menu/catalog';
 import { announceItem, describeItem } from './items';
@@ -21,11 +21,11 @@ interface NewOrder extends Pick<Order, 'sessionId' | 'number' | 'placedBy'> {
   lines: AcceptedLine[];
 }
 
-const insertOrder = prepared((db, row: OrderRow) =>
+const insertOrder = preparedWrite((db, row: OrderRow) =>
   db.insertInto('orders').values(row),
 );
 
-const insertItem = prepared((db, row: OrderItemRow) =>
+const insertItem = preparedWrite((db, row: OrderItemRow) =>
   db.insertInto('order_items').values(row),
 );
 
