@@ -75,7 +75,10 @@ export function createSender({
   }
 
   function settleKey(key: string): Promise<SendResult> {
-    settling ??= request('POST /orders/settle', { body: { key } })
+    // The cart outlives its token, if the phone joins the Session again.
+    settling ??= request('POST /orders/settle', {
+      body: { key, anyToken: true },
+    })
       .then(
         (outcome) => finish(key, outcome),
         (): SendResult => ({ kind: 'unconfirmed' }),

@@ -43,17 +43,17 @@ export async function endToken(tx: SharedTx, tokenId: string): Promise<void> {
 
 /** Forgets what has expired, with the idempotent answers that only those tokens could ask for. */
 export async function sweepExpired({ db, now }: SharedTx): Promise<void> {
-  const expired = db
+  // A phone that joins its Session again may still have a send to settle.
+  const spent = db
     .selectFrom('tokens')
-    .select('id')
-    .where('expiresAt', '<=', now);
-  await db.deleteFrom('answers').where('tokenId', 'in', expired).execute();
-  for (const table of [
-    'tokens',
-    'sign_in_codes',
-    'device_links',
-    'attempts',
-  ] as const) {
+    .leftJoin('sessions', 'sessions.id', 'tokens.sessionId')
+    .select('tokens.id')
+    .where('expiresAt', '<=', now)
+    .where((eb) =>
+      eb.or([eb('status', 'is', null), eb('status', '=', 'closed')]),
+    );
+  await db.deleteFrom('answers').where('tokenId', 'in', spent).execute();
+  await db.deleteFrom('tokens').where('id', 'in', spent).execute();
+  for (const table of ['sign_in_codes', 'device_links', 'attempts'] as const)
     await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
-  }
 }

@@ -37,13 +37,6 @@ const insertAnswer = preparedWrite((db, row: AnswerRow) =>
   db.insertInto('answers').values(row),
 );
 
-const storeAnswer = (
-  tx: Tx,
-  { tokenId, key }: Key,
-  requestHash: string | null,
-  { status, body }: Answer,
-) => insertAnswer(tx.db, { tokenId, key, requestHash, status, body });
-
 /**
  * Does the work once per key, and stores its answer in the same commit. A repeat gets the first
  * answer. An error that is thrown stores nothing, so that request can be tried again.
@@ -71,21 +64,36 @@ export async function answerOnce(
     );
   }
   const answer = await work();
-  await storeAnswer(tx, key, requestHash, answer);
+  await insertAnswer(tx.db, { ...key, requestHash, ...answer });
   return answer;
 }
 
-/** The key's answer. If no request has used it, none ever will, and `retire` says what to answer instead. */
+/** The key's answer under any of the tokens. If none has used it, none ever will, and `retire` gives the details of their refusal. */
 export async function settleKey(
   tx: Tx,
-  key: Key,
+  tokenIds: string[],
+  key: string,
   retire: () => object,
-): Promise<Answer> {
-  const first = await findAnswer(tx.db, key);
-  if (first) return first;
-  const answer = { status: 409, body: JSON.stringify(retire()) };
-  await storeAnswer(tx, key, null, answer);
-  return answer;
+): Promise<Answer | undefined> {
+  const answers = await tx.db
+    .selectFrom('answers')
+    .selectAll()
+    .where('tokenId', 'in', tokenIds)
+    .where('key', '=', key)
+    .execute();
+  const first = answers.find(({ requestHash }) => requestHash !== null);
+  if (first || answers.length === tokenIds.length) return first;
+  const retired = {
+    key,
+    requestHash: null,
+    status: 409,
+    body: JSON.stringify(retire()),
+  };
+  await tx.db
+    .insertInto('answers')
+    .values(tokenIds.map((tokenId) => ({ tokenId, ...retired })))
+    .onConflict((on) => on.doNothing())
+    .execute();
 }
 
 export function replyWith(reply: FastifyReply, answer: Answer): Buffer {

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { sweepExpired } from '../accounts/tokens';
 import { payAndClose } from '../testing/shortcuts';
 import { startRestaurant } from '../testing/test-server';
 
@@ -12,8 +13,8 @@ async function table() {
     key,
     { from = guest, lines = [{ dishId: tea.id, qty: 1 }] } = {},
   ) => from.attempt('POST /orders', { key, body: { lines } });
-  const settle = (key, from = guest) =>
-    from.call('POST /orders/settle', { body: { key } });
+  const settle = (key, from = guest, anyToken = false) =>
+    from.call('POST /orders/settle', { body: { key, anyToken } });
   const tickets = async () =>
     (await place.owner.call('GET /order-items')).length;
   return { ...place, tea, guest, send, settle, tickets };
@@ -74,6 +75,36 @@ test('a key settled before its request arrives can never make an order', async (
     body: { code: 'key_retired', order: null, excluded: [] },
   });
   expect(await tickets()).toBe(0);
+});
+
+test('a phone that was removed and joins again learns what became of its send, and no other table does', async () => {
+  const { server, send, settle, owner, guest, seatGuest } = await table();
+  const sent = await send('a');
+  const [{ id, phones }] = await owner.call('GET /sessions');
+  await owner.call('DELETE /sessions/:id/phones/:phoneId', {
+    params: { id, phoneId: phones[0].id },
+  });
+  await server.services.writeShared(sweepExpired);
+  expect((await settle('a', await seatGuest(guest.table), true)).order).toEqual(
+    sent.body,
+  );
+  expect((await settle('a', await seatGuest(), true)).order).toBeNull();
+
+  await payAndClose(owner, id);
+  await server.services.writeShared(sweepExpired);
+  expect(
+    await server.services.db
+      .selectFrom('answers')
+      .selectAll()
+      .where('tokenId', '=', phones[0].id)
+      .execute(),
+  ).toEqual([]);
+});
+
+test('a key settled after joining again is retired for the earlier token too', async () => {
+  const { send, settle, guest, seatGuest } = await table();
+  await settle('late', await seatGuest(guest.table), true);
+  expect((await send('late')).body.code).toBe('key_retired');
 });
 
 test('a send and its settling agree however they race', async () => {

@@ -9,6 +9,7 @@ import {
 } from '../http/idempotency';
 import { perMinuteLimiter } from '../http/rate-limiter';
 import type { Routes } from '../http/router';
+import { otherTokensOfSession } from '../tables/joining';
 import { findSession, sessionIdFor } from '../tables/sessions';
 import { boardItems, finishedItems, sessionItems } from './items';
 import { dismissItem, moveItem } from './moves';
@@ -51,15 +52,17 @@ export const orderRoutes: Routes = (
     return replyWith(reply, answer);
   });
 
-  route('POST /orders/settle', async ({ caller, body }) =>
-    outcomeOf(
-      await write(caller.restaurantId, (tx) =>
-        settleKey(tx, { tokenId: caller.tokenId, key: body.key }, () => {
-          retirements.take(caller.tokenId);
-          return NOTHING_SENT;
-        }),
-      ),
-    ),
+  route('POST /orders/settle', ({ caller, body: { key, anyToken } }) =>
+    write(caller.restaurantId, async (tx) => {
+      const tokenIds = [caller.tokenId];
+      if (anyToken && caller.kind === 'guest')
+        tokenIds.push(...(await otherTokensOfSession(tx, caller)));
+      const answer = await settleKey(tx, tokenIds, key, () => {
+        retirements.take(caller.tokenId);
+        return NOTHING_SENT;
+      });
+      return answer ? outcomeOf(answer) : NOTHING_SENT;
+    }),
   );
 
   route('GET /order-items', async ({ caller, query }) => {

@@ -1,5 +1,6 @@
 import { LIMITS } from '@tableside/core/limits';
 import { DAY_MS } from '@tableside/core/durations';
+import type { GuestCaller } from '../accounts/callers';
 import { endToken, issueToken } from '../accounts/tokens';
 import { newId } from '../db/columns';
 import type { SessionRow, TableRow } from '../db/migrations/004-tables';
@@ -47,6 +48,20 @@ function phonesAt(tx: Tx, sessionId: string): Promise<{ id: string }[]> {
     .where('sessionId', '=', sessionId)
     .where('expiresAt', '>', tx.now)
     .execute();
+}
+
+/** Those of removed phones too. */
+export async function otherTokensOfSession(
+  tx: Tx,
+  { sessionId, tokenId }: GuestCaller,
+): Promise<string[]> {
+  const others = await tx.db
+    .selectFrom('tokens')
+    .select('id')
+    .where('sessionId', '=', sessionId)
+    .where('id', '!=', tokenId)
+    .execute();
+  return others.map(({ id }) => id);
 }
 
 /** Gives a phone its own token for the Session. `userId` is the guest's account, if they are signed in. */

@@ -109,7 +109,11 @@ export const orderEndpoints = endpoints({
     summary:
       'Learn what became of an unanswered send; a key that never arrived is retired',
     allow: ['guest', 'pastGuest', 'waiter', 'manager'],
-    body: z.object({ key: IdempotencyKey }),
+    body: z.object({
+      key: IdempotencyKey,
+      /** For a guest who may have joined the Session again since sending. The key must be random. */
+      anyToken: z.boolean().default(false),
+    }),
     reply: SendOutcome,
   },
   'GET /order-items': {
