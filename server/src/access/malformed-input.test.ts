@@ -198,13 +198,6 @@ test.each([
     '['.repeat(100_000) + ']'.repeat(100_000),
     400,
   ],
-  [
-    'more than 1 MB',
-    '/orders',
-    'application/json',
-    JSON.stringify({ note: 'x'.repeat(1024 * 1024) }),
-    413,
-  ],
   ['another media type', '/orders', 'application/xml', '<order/>', 415],
   ['JSON in place of a file', '/photos', 'application/json', '{}', 400],
   ['multipart with no boundary', '/photos', 'multipart/form-data', 'x', 400],

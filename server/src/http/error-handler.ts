@@ -75,8 +75,9 @@ export function handleError(
       body.code,
     );
   }
-  // Closing while the client is still sending would cut off the refusal, so the rest is read and dropped.
-  if (status === 413) reply.removeHeader('connection');
+  // Closing while the client is still sending would cut off the refusal, so the rest is read and
+  // dropped, even for a client that asked to close.
+  if (status === 413) reply.header('connection', 'keep-alive');
   if (status === 429) reply.header('retry-after', body.retryAfterSeconds);
   reply.code(status).type('application/json').send(JSON.stringify(body));
 }

@@ -3,7 +3,6 @@ import { ApiError, invalid, tooLarge } from './api-error';
 
 export interface Upload {
   bytes: Buffer;
-  fileName: string;
   /** The text parts sent with the file. */
   fields: Map<string, string>;
 }
@@ -18,7 +17,7 @@ export async function readUpload(
       `The file is larger than the limit of ${maxBytes / 1024 / 1024} MB.`,
     );
   const fields = new Map<string, string>();
-  let file: Omit<Upload, 'fields'> | undefined;
+  let bytes: Buffer | undefined;
   try {
     for await (const part of request.parts({
       limits: { fileSize: maxBytes, files: 1, fields: 10 },
@@ -35,23 +34,15 @@ export async function readUpload(
       const overflow = new Promise<never>((_, reject) =>
         part.file.once('limit', () => reject(refusal())),
       );
-      file = {
-        bytes: await Promise.race([overflow, part.toBuffer()]),
-        fileName: part.filename,
-      };
-      if (part.file.truncated) throw refusal();
+      bytes = await Promise.race([overflow, part.toBuffer()]);
     }
   } catch (error) {
     if (error instanceof ApiError) throw error;
-    if (
-      error instanceof request.server.multipartErrors.RequestFileTooLargeError
-    )
-      throw refusal();
     throw invalid(
       'file',
       `The upload cannot be read: ${(error as Error).message}.`,
     );
   }
-  if (!file) throw invalid('file', 'Choose a file to upload.');
-  return { ...file, fields };
+  if (!bytes) throw invalid('file', 'Choose a file to upload.');
+  return { bytes, fields };
 }
