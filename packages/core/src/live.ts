@@ -8,7 +8,7 @@ export const CLOSE_SIGNED_OUT = 4401;
 
 /** Records that screens fetch again rather than patch. */
 export type Topic =
-  'account' | 'alerts' | 'bills' | 'ratings' | 'staff' | 'stock' | 'tables';
+  'alerts' | 'bills' | 'ratings' | 'staff' | 'stock' | 'tables';
 
 export type LiveFrame =
   | { type: 'heartbeat'; now: number }

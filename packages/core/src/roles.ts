@@ -9,6 +9,9 @@ export const ROLES = [
 ] as const;
 export type Role = (typeof ROLES)[number];
 
+/** Those who look after the tables. */
+export const FLOOR = ['waiter', 'cashier', 'manager'] as const;
+
 export function homeRole(held: readonly Role[]): Role | null {
   return ROLES.find((role) => held.includes(role)) ?? null;
 }

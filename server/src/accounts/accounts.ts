@@ -1,14 +1,10 @@
 import type { Account, Membership, SignedIn } from '@tableside/core/api';
-import { DAY_MS } from '@tableside/core/durations';
 import { homeRole } from '@tableside/core/roles';
 import type { Config } from '../config';
 import { newId } from '../db/columns';
 import type { Db } from '../db/schema';
 import type { SharedTx } from '../db/writer';
-import type { AccountCaller } from './callers';
 import { issueToken } from './tokens';
-
-const TOKEN_LIFETIME_MS = 30 * DAY_MS;
 
 export async function userIdForEmail(
   tx: SharedTx,
@@ -16,7 +12,7 @@ export async function userIdForEmail(
 ): Promise<string> {
   await tx.db
     .insertInto('users')
-    .values({ id: newId(), email, createdAt: tx.now })
+    .values({ id: newId(), email })
     .onConflict((on) => on.doNothing())
     .execute();
   const user = await tx.db
@@ -112,7 +108,7 @@ export async function signInAs(
   config: Config,
   holder: Holder,
 ): Promise<SignedIn> {
-  const token = await issueToken(tx, holder, TOKEN_LIFETIME_MS);
+  const token = await issueToken(tx, holder);
   return { token, ...(await describeAccount(tx.db, config, holder)) };
 }
 
@@ -129,23 +125,4 @@ export async function signIn(
     userId,
     restaurantId: home?.restaurantId ?? null,
   });
-}
-
-export const isDueForRenewal = (
-  { expiresAt }: AccountCaller,
-  now: number,
-): boolean => expiresAt - now < TOKEN_LIFETIME_MS - DAY_MS;
-
-/** A token in use is kept alive, so that a kitchen's tablet is never signed out during service. */
-export async function renewToken(
-  tx: SharedTx,
-  { tokenId }: AccountCaller,
-): Promise<void> {
-  await tx.db
-    .updateTable('tokens')
-    .set({ expiresAt: tx.now + TOKEN_LIFETIME_MS })
-    .where('id', '=', tokenId)
-    .where('expiresAt', '>', tx.now)
-    .execute();
-  tx.emit({ kind: 'access', by: 'tokenId', id: tokenId });
 }

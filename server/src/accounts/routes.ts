@@ -1,8 +1,8 @@
 import { forbidden, invalid } from '../http/api-error';
 import type { Routes } from '../http/router';
-import { everyMinute } from '../live/every-minute';
+import { everyMinute } from '../every-minute';
 import { findSession, updateSession } from '../tables/sessions';
-import { describeAccount, isDueForRenewal, renewToken } from './accounts';
+import { describeAccount } from './accounts';
 import type { AccountCaller } from './callers';
 import { createDeviceLink } from './device-links';
 import { signInRoutes } from './sign-in-routes';
@@ -13,7 +13,7 @@ import {
   setPosition,
   switchTo,
 } from './staff';
-import { sweepExpired } from './tokens';
+import { isDueForRenewal, renewToken, sweepExpired } from './tokens';
 
 function assertUnpinned({ pinned }: AccountCaller): void {
   if (pinned)

@@ -16,10 +16,7 @@ export async function userIdForIdentity(
   if (known) return known.userId;
   const userId = email ? await userIdForEmail(tx, email) : newId();
   if (!email)
-    await tx.db
-      .insertInto('users')
-      .values({ id: userId, email, createdAt: tx.now })
-      .execute();
+    await tx.db.insertInto('users').values({ id: userId, email }).execute();
   await tx.db
     .insertInto('identities')
     .values({ ...key, userId })

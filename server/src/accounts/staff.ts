@@ -1,4 +1,4 @@
-import { distinct, type PositionInput, type Staff } from '@tableside/core/api';
+import type { PositionInput, Staff } from '@tableside/core/api';
 import type { Role } from '@tableside/core/roles';
 import { newId, toFlag } from '../db/columns';
 import type { Scope } from '../db/owned';
@@ -7,6 +7,7 @@ import { conflict, notFound } from '../http/api-error';
 import { topicChanged } from '../live/announce';
 import { membershipsOf, userIdForEmail } from './accounts';
 import type { AccountCaller } from './callers';
+import { makeTokenActFor } from './tokens';
 
 export async function listStaff({ db, restaurantId }: Scope): Promise<Staff[]> {
   const rows = await db
@@ -102,7 +103,7 @@ export async function setPosition(
   await tx.db
     .deleteFrom('staff')
     .where((eb) => eb.and(person))
-    .where('role', 'not in', distinct(roles))
+    .where('role', 'not in', roles)
     .execute();
   if (!active) {
     await tx.db
@@ -147,12 +148,7 @@ export async function switchTo(
     .set({ accepted: 1, joinedAt: tx.now })
     .where((eb) => eb.and({ userId, restaurantId, accepted: 0 }))
     .execute();
-  await tx.db
-    .updateTable('tokens')
-    .set({ restaurantId })
-    .where('id', '=', tokenId)
-    .execute();
-  tx.emit({ kind: 'access', by: 'tokenId', id: tokenId });
+  await makeTokenActFor(tx, tokenId);
   topicChanged(tx, 'staff');
 }
 

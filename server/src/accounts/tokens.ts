@@ -1,6 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
+import { DAY_MS } from '@tableside/core/durations';
 import { newId, toFlag } from '../db/columns';
-import type { SharedTx } from '../db/writer';
+import type { SharedTx, Tx } from '../db/writer';
+import type { AccountCaller } from './callers';
+
+const ACCOUNT_LIFETIME_MS = 30 * DAY_MS;
+const PHONE_LIFETIME_MS = DAY_MS;
 
 export const hashSecret = (secret: string): string =>
   hash('sha256', secret, 'base64url');
@@ -15,7 +20,6 @@ type Holder =
 export async function issueToken(
   tx: SharedTx,
   { pinned = false, ...holder }: Holder,
-  lifetimeMs: number,
 ): Promise<string> {
   const token = newSecret();
   await tx.db
@@ -26,10 +30,39 @@ export async function issueToken(
       ...holder,
       pinned: toFlag(pinned),
       createdAt: tx.now,
-      expiresAt: tx.now + lifetimeMs,
+      expiresAt:
+        tx.now + ('userId' in holder ? ACCOUNT_LIFETIME_MS : PHONE_LIFETIME_MS),
     })
     .execute();
   return token;
+}
+
+export const isDueForRenewal = (
+  { expiresAt }: AccountCaller,
+  now: number,
+): boolean => expiresAt - now < ACCOUNT_LIFETIME_MS - DAY_MS;
+
+/** A token in use is kept alive, so that a kitchen's tablet is never signed out during service. */
+export async function renewToken(
+  tx: SharedTx,
+  { tokenId }: AccountCaller,
+): Promise<void> {
+  await tx.db
+    .updateTable('tokens')
+    .set({ expiresAt: tx.now + ACCOUNT_LIFETIME_MS })
+    .where('id', '=', tokenId)
+    .where('expiresAt', '>', tx.now)
+    .execute();
+  tx.emit({ kind: 'access', by: 'tokenId', id: tokenId });
+}
+
+export async function makeTokenActFor(tx: Tx, tokenId: string): Promise<void> {
+  await tx.db
+    .updateTable('tokens')
+    .set({ restaurantId: tx.restaurantId })
+    .where('id', '=', tokenId)
+    .execute();
+  tx.emit({ kind: 'access', by: 'tokenId', id: tokenId });
 }
 
 export async function endToken(tx: SharedTx, tokenId: string): Promise<void> {

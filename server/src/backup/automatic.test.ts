@@ -5,12 +5,12 @@ import { expect, onTestFinished, test } from 'vitest';
 import { buildApp } from '../app';
 import { readConfig } from '../config';
 import { MIGRATIONS } from '../db/schema';
-import { databaseFile } from '../db/sqlite';
+import { databaseFile, queryable } from '../db/sqlite';
 import { openServices } from '../services';
 import { scratchFolder } from '../testing/scratch-folder';
 import { startRestaurant } from '../testing/test-server';
 import { backUpBeforeMigration, backUpDaily } from './automatic';
-import { backupFolder, checkBackup, queryable } from './backup-file';
+import { backupFolder, checkBackup } from './backup-file';
 
 test('one backup is made each trading day, and the last seven are kept', async () => {
   const DATA_DIR = scratchFolder();

@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { HOUR_MS } from '@tableside/core/durations';
 import { tradingDay } from '@tableside/core/local-time';
 import { databaseFile } from '../db/sqlite';
-import { everyMinute } from '../live/every-minute';
+import { everyMinute } from '../every-minute';
 import type { Services } from '../services';
 import { StartupError } from '../startup-error';
 import { backupFolder, backupPath, snapshot } from './backup-file';

@@ -2,9 +2,8 @@ import { existsSync } from 'node:fs';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
 import { schemaVersion } from '../db/migrate';
-import type { Db } from '../db/schema';
+import { queryable } from '../db/sqlite';
 import { StartupError } from '../startup-error';
 
 // A backup is one SQLite file, whichever database it came from. Photos are rows like any other.
@@ -22,9 +21,6 @@ export const backupPath = (
     backupFolder(dataDir),
     `${kind}-${new Date(now).toISOString().replace(/[:.]/g, '-')}.db`,
   );
-
-export const queryable = (database: Sqlite.Database): Db =>
-  new Kysely({ dialect: new SqliteDialect({ database }) });
 
 /** The file appears whole or not at all, readable by its owner only. */
 export async function writeWhole(

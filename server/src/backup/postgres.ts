@@ -2,12 +2,13 @@ import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { pino } from 'pino';
 import type { Engine } from '../db/engine';
-import { migrate, schemaVersion } from '../db/migrate';
+import { createVersionTable, migrate, schemaVersion } from '../db/migrate';
 import { openPostgres } from '../db/postgres';
 import { MIGRATIONS, type Db } from '../db/schema';
+import { queryable } from '../db/sqlite';
 import { createEventBus } from '../live/event-bus';
 import { StartupError } from '../startup-error';
-import { queryable, writeWhole } from './backup-file';
+import { writeWhole } from './backup-file';
 
 type Row = Record<string, unknown>;
 
@@ -72,9 +73,8 @@ export async function backUpPostgres(
         .transaction()
         .setIsolationLevel('repeatable read')
         .execute(async (source) => {
-          backup.exec(
-            'begin; create table schema_version (version integer not null)',
-          );
+          backup.exec('begin');
+          await createVersionTable(copy);
           for (const up of MIGRATIONS.slice(0, await schemaVersion(source)))
             await up(copy.schema);
           for (const table of tablesOf(backup)) {
@@ -129,7 +129,7 @@ export async function restorePostgres(
 /** A running server would go on serving the old data from its caches. */
 export async function assertNoServers({ db }: Engine): Promise<void> {
   const { rows } =
-    await sql`select 1 from pg_stat_activity where datname = current_database() 
+    await sql`select 1 from pg_stat_activity where datname = current_database()
     and backend_type = 'client backend' and application_name <> ${OWN_NAME}`.execute(
       db,
     );

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { order } from '../testing/restaurant';
 import { listen } from '../testing/socket';
 import { startRestaurant } from '../testing/test-server';
-import { pay, tableOwing } from './test-table';
+import { pay, tableOwing } from '../testing/table-owing';
 
 const discount = (client, { id }, discountMinor) =>
   client.attempt('PATCH /bills/:id', {

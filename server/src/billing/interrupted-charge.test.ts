@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { order } from '../testing/restaurant';
 import { createTestGateway } from './card-gateway';
-import { pay, tableOwing } from './test-table';
+import { pay, tableOwing } from '../testing/table-owing';
 
 vi.mock('./card-gateway', { spy: true });
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { order } from '../testing/restaurant';
-import { pay, tableOwing } from './test-table';
+import { pay, tableOwing } from '../testing/table-owing';
 
 const WITH_GATEWAY = { env: { CARD_GATEWAY: 'test' } };
 const card = (cardToken) => ({ method: 'card', cardToken });

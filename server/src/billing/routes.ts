@@ -4,7 +4,7 @@ import { ownedRow } from '../db/owned';
 import { answerOnce, created } from '../http/idempotency';
 import { perMinuteLimiter } from '../http/rate-limiter';
 import type { Routes } from '../http/router';
-import { everyMinute } from '../live/every-minute';
+import { everyMinute } from '../every-minute';
 import { findSession, sessionIdFor } from '../tables/sessions';
 import { toBill, toPayment } from './bill-view';
 import { currentBill, pendingPayments, setDiscount } from './bills';

@@ -19,18 +19,19 @@ export async function schemaVersion(db: Db): Promise<number> {
   return version;
 }
 
+export const createVersionTable = (db: Db): Promise<void> =>
+  db.schema
+    .createTable('schema_version')
+    .ifNotExists()
+    .addColumn('version', 'integer', required)
+    .execute();
+
 /** All or nothing, and safe when several processes start together. */
 export async function migrate(
   engine: Engine,
   beforeMigration?: () => Promise<void>,
 ): Promise<void> {
-  await engine.transaction(LANE, (db) =>
-    db.schema
-      .createTable('schema_version')
-      .ifNotExists()
-      .addColumn('version', 'integer', required)
-      .execute(),
-  );
+  await engine.transaction(LANE, createVersionTable);
   const found = await schemaVersion(engine.db);
   if (found === MIGRATIONS.length) return;
   if (found > 0) await beforeMigration?.();

@@ -40,7 +40,7 @@ export function lockDataDir(dataDir: string): { close: () => void } {
   }
 }
 
-function withStatementCache(connection: Sqlite.Database): Db {
+export function queryable(connection: Sqlite.Database): Db {
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
     memoMethod: (sql) => connection.prepare(sql),
@@ -70,9 +70,9 @@ export function openSqlite(dataDir: string): Engine {
   const reading = lock
     ? new Sqlite(databaseFile(dataDir), { readonly: true })
     : writing;
-  const writer = withStatementCache(writing);
+  const writer = queryable(writing);
   return {
-    db: withStatementCache(reading),
+    db: queryable(reading),
     laneOf: () => 'all',
     async transaction(_lane, run) {
       writing.exec('begin immediate');

@@ -60,7 +60,7 @@ export async function answerOnce(
   if (first) {
     throw conflict(
       'key_reused',
-      'This Idempotency-Key was already used for a different request.',
+      'An earlier try of this request, with other details, has already been answered.',
     );
   }
   const answer = await work();

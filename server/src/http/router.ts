@@ -4,6 +4,7 @@ import {
   API,
   Id,
   IdempotencyKey,
+  successStatus,
   type Api,
   type Endpoint,
   type ParamName,
@@ -69,23 +70,19 @@ export function createRouter(app: FastifyInstance): Router {
   return <R extends Route>(route: R, handler: Handler<R>) => {
     const endpoint: Endpoint = API[route];
     const [method = '', url = ''] = route.split(' ');
-    const hasParams = url.includes(':');
     app.route<{ Params: Record<string, string> }>({
       method,
       url,
       config: { allow: endpoint.allow },
       async handler(request, reply) {
         const { caller, params } = request;
-        if (hasParams && !Object.values(params).every(isId))
-          throw notFound('record');
+        if (!Object.values(params).every(isId)) throw notFound('record');
         const key =
           endpoint.idempotent &&
           KeyHeader.parse(request.headers)['idempotency-key'];
         const query = endpoint.query?.parse(request.query);
         const body = endpoint.body?.parse(request.body ?? {});
-        reply.code(
-          endpoint.status ?? (endpoint.reply || endpoint.file ? 200 : 204),
-        );
+        reply.code(successStatus(endpoint));
         const result = await handler({
           caller,
           params,

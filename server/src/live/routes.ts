@@ -4,7 +4,7 @@ import { nextSlotChange } from '@tableside/core/slot-schedule';
 import type { RestaurantCaller } from '../accounts/callers';
 import { tokenOf } from '../http/access';
 import type { Routes } from '../http/router';
-import { everyMinute } from './every-minute';
+import { everyMinute } from '../every-minute';
 import { createHub } from './hub';
 
 export const liveRoutes: Routes = (_route, services, app) => {

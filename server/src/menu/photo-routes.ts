@@ -3,7 +3,7 @@ import { LIMITS } from '@tableside/core/limits';
 import { notFound } from '../http/api-error';
 import type { Routes } from '../http/router';
 import { readUpload } from '../http/upload';
-import { everyMinute } from '../live/every-minute';
+import { everyMinute } from '../every-minute';
 import { photoSizes } from './photo-sizes';
 import { addPhoto, sweepPhotos } from './photos';
 

@@ -158,8 +158,6 @@ export async function relabelItems(tx: Tx, sessionId: string): Promise<void> {
     .set((eb) => ({ rev: eb('rev', '+', 1) }))
     .where('sessionId', '=', sessionId)
     .execute();
-  for (const row of await tickets(tx.db)
-    .where('item.sessionId', '=', sessionId)
-    .execute())
-    announceItem(tx, toItem(row));
+  for (const item of await sessionItems(tx.db, sessionId))
+    announceItem(tx, item);
 }

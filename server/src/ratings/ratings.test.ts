@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { pay, tableOwing } from '../billing/test-table';
+import { pay, tableOwing } from '../testing/table-owing';
 import { order } from '../testing/restaurant';
 import { listen } from '../testing/socket';
 

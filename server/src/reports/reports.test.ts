@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { pay } from '../billing/test-table';
+import { pay } from '../testing/table-owing';
 import { openRestaurant, order } from '../testing/restaurant';
 import { startServer } from '../testing/test-server';
 

@@ -1,6 +1,7 @@
 import { tradingDay, tradingDayStart } from '@tableside/core/local-time';
 import type { Routes } from '../http/router';
 import { complaints } from '../ratings/ratings';
+import { liveSessions } from '../tables/live-sessions';
 import { lowestRated, prepTimesSince } from './dishes';
 import { salesSince } from './sales';
 
@@ -12,11 +13,8 @@ export const reportRoutes: Routes = (route, { db, catalogs, clock }) => {
     const { timeZone } = catalog.restaurant;
     const now = clock();
     const dayStart = tradingDayStart(now, timeZone);
-    const openTables = await db
-      .selectFrom('sessions')
+    const openTables = await liveSessions(scope)
       .select(({ fn }) => fn.countAll<number>().as('count'))
-      .where('restaurantId', '=', restaurantId)
-      .where('status', 'in', ['open', 'billRequested', 'paid'])
       .executeTakeFirstOrThrow();
     const openComplaints = await complaints(scope, 'open')
       .select(({ fn }) => fn.countAll<number>().as('count'))

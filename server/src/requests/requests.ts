@@ -1,4 +1,5 @@
 import type { ServiceRequest } from '@tableside/core/api';
+import { FLOOR } from '@tableside/core/roles';
 import { raiseAlert } from '../alerts/alerts';
 import { newId, toIso } from '../db/columns';
 import type { RequestRow, SessionRow } from '../db/migrations/004-tables';
@@ -27,7 +28,7 @@ function toRequest(
 function announceRequest(tx: Tx, request: ServiceRequest): ServiceRequest {
   announce(
     tx,
-    { roles: ['waiter', 'cashier', 'manager'], sessionId: request.sessionId },
+    { roles: FLOOR, sessionId: request.sessionId },
     { type: 'request.updated', request },
   );
   return request;

@@ -3,6 +3,7 @@ import { currencyDigits } from '@tableside/core/currency';
 import { fromThousandths, toThousandths } from '@tableside/core/thousandths';
 import { grantRole } from '../accounts/staff';
 import type { AccountCaller } from '../accounts/callers';
+import { makeTokenActFor } from '../accounts/tokens';
 import { newId, toFlag, toIso } from '../db/columns';
 import type { RestaurantRow } from '../db/migrations/001-restaurants';
 import type { Scope } from '../db/owned';
@@ -66,11 +67,7 @@ export async function createRestaurant(
     code: row.defaultLang,
     name: nativeName(row.defaultLang),
   });
-  await tx.db
-    .updateTable('tokens')
-    .set({ restaurantId: row.id })
-    .where('id', '=', owner.tokenId)
-    .execute();
+  await makeTokenActFor(tx, owner.tokenId);
   for (const role of ['admin', 'manager'] as const)
     await grantRole(tx, owner.userId, role, true);
   return toRestaurant(row);

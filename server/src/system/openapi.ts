@@ -3,6 +3,7 @@ import {
   API,
   ApiErrorBody,
   IdempotencyKey,
+  successStatus,
   type Endpoint,
   type Route,
 } from '@tableside/core/api';
@@ -51,12 +52,13 @@ function requestBodyOf({ body, upload }: Endpoint) {
   );
 }
 
-function successOf({ reply, file, status }: Endpoint) {
+function successOf(endpoint: Endpoint) {
+  const { reply, file } = endpoint;
   const content = reply
     ? json(toSchema(reply, 'output'))
     : file && { [file]: {} };
   return {
-    [status ?? (content ? 200 : 204)]: { description: 'Success', content },
+    [successStatus(endpoint)]: { description: 'Success', content },
   };
 }
 

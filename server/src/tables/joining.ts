@@ -1,5 +1,4 @@
 import { LIMITS } from '@tableside/core/limits';
-import { DAY_MS } from '@tableside/core/durations';
 import type { GuestCaller } from '../accounts/callers';
 import { endToken, issueToken } from '../accounts/tokens';
 import { newId } from '../db/columns';
@@ -12,8 +11,6 @@ import {
   liveSessionAt,
   updateSession,
 } from './sessions';
-
-const PHONE_LIFETIME_MS = DAY_MS;
 
 /** The table's live Session, opened if there is none. */
 export async function openSession(
@@ -33,7 +30,6 @@ export async function openSession(
     status: 'open',
     openedAt: tx.now,
     activeAt: tx.now,
-    closedAt: null,
     rev: 0,
   };
   await tx.db.insertInto('sessions').values(session).execute();
@@ -78,11 +74,10 @@ export async function addPhone(
     );
   }
   return {
-    token: await issueToken(
-      tx,
-      { sessionId: session.id, restaurantId: tx.restaurantId },
-      PHONE_LIFETIME_MS,
-    ),
+    token: await issueToken(tx, {
+      sessionId: session.id,
+      restaurantId: tx.restaurantId,
+    }),
     session: await updateSession(tx, session, {
       activeAt: tx.now,
       guestUserId: session.guestUserId ?? userId,

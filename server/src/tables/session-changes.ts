@@ -66,10 +66,7 @@ export async function closeSession(
       'The bill must be paid before the table is closed.',
     );
   await finishRequests(tx, session, ['bill', 'callWaiter']);
-  const closed = await updateSession(tx, session, {
-    status: 'closed',
-    closedAt: tx.now,
-  });
+  const closed = await updateSession(tx, session, { status: 'closed' });
   await tx.db
     .updateTable('tokens')
     .set({ expiresAt: tx.now + READABLE_AFTER_CLOSING_MS })

@@ -1,15 +1,16 @@
 import { ownedRow } from '../db/owned';
 import type { Routes } from '../http/router';
-import { everyMinute } from '../live/every-minute';
+import { everyMinute } from '../every-minute';
 import { servedLang } from '../menu/guest-menu';
 import { addPhone, openSession, removePhone } from './joining';
+import { listLiveSessions } from './live-sessions';
 import {
   closeIdleSessions,
   closeSession,
   moveSession,
   reopenSession,
 } from './session-changes';
-import { findSession, listLiveSessions, toSession } from './sessions';
+import { findSession, toSession } from './sessions';
 import { unknownCode } from './table-codes';
 
 export const sessionRoutes: Routes = (route, services, app) => {

@@ -125,7 +125,12 @@ test('moving a Session keeps its items and timers under the new label', async ()
 test('a Session with no orders closes after two idle hours; one with orders does not', async () => {
   const { server, owner, addDish, seatGuest } = await startRestaurant();
   const [idle, eating] = [await seatGuest(), await seatGuest()];
-  await order(eating, await addDish('Tea', 300));
+  const tea = await addDish('Tea', 300);
+  const { items } = await order(eating, tea, tea);
+  await owner.call('PATCH /order-items/:id', {
+    params: items[0],
+    body: { status: 'cancelled' },
+  });
   server.passTime(2 * HOUR_MS + 1000);
   await expect
     .poll(async () => (await idle.call('GET /sessions/current')).status, {

@@ -1,5 +1,5 @@
 import { sql, type Updateable } from 'kysely';
-import type { LiveSession, Session } from '@tableside/core/api';
+import type { Session } from '@tableside/core/api';
 import { ROLES } from '@tableside/core/roles';
 import type { RestaurantCaller } from '../accounts/callers';
 import { toIso } from '../db/columns';
@@ -93,48 +93,4 @@ export async function updateSession(
     .executeTakeFirstOrThrow();
   announceSession(tx, session);
   return session;
-}
-
-export async function listLiveSessions(
-  { db, restaurantId }: Scope,
-  now: number,
-): Promise<LiveSession[]> {
-  const live = db
-    .selectFrom('sessions')
-    .where('restaurantId', '=', restaurantId)
-    .where('status', 'in', ['open', 'billRequested', 'paid']);
-  const rows = await live
-    .selectAll()
-    .select(({ selectFrom }) =>
-      selectFrom('order_items')
-        .select((eb) =>
-          eb.fn.sum<number>(eb('qty', '*', eb.ref('unitPriceMinor'))).as('sum'),
-        )
-        .whereRef('order_items.sessionId', '=', 'sessions.id')
-        .where('order_items.status', '!=', 'cancelled')
-        .as('subtotalMinor'),
-    )
-    .orderBy('openedAt')
-    .execute();
-  const sessions = new Map<string | null, LiveSession>(
-    rows.map((row) => [
-      row.id,
-      {
-        ...toSession(row),
-        guestUserId: row.guestUserId,
-        subtotalMinor: row.subtotalMinor ?? 0,
-        phones: [],
-      },
-    ]),
-  );
-  const phones = await db
-    .selectFrom('tokens')
-    .selectAll()
-    .where('sessionId', 'in', live.select('id'))
-    .where('expiresAt', '>', now)
-    .orderBy('id')
-    .execute();
-  for (const { id, sessionId, createdAt } of phones)
-    sessions.get(sessionId)?.phones.push({ id, joinedAt: toIso(createdAt) });
-  return [...sessions.values()];
 }

@@ -22,6 +22,9 @@ export interface Endpoint {
   status?: 201;
 }
 
+export const successStatus = ({ status, reply, file }: Endpoint): number =>
+  status ?? (reply || file ? 200 : 204);
+
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 export function endpoints<

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FLOOR } from '../roles';
 import { endpoints } from './endpoint';
 import { Id, Instant } from './fields';
 
@@ -11,8 +12,6 @@ export const ServiceRequest = z.object({
   createdAt: Instant,
 });
 export type ServiceRequest = z.infer<typeof ServiceRequest>;
-
-const FLOOR = ['waiter', 'cashier', 'manager'] as const;
 
 export const requestEndpoints = endpoints({
   'POST /requests': {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FLOOR } from '../roles';
 import { endpoints } from './endpoint';
 import { Id, Instant } from './fields';
 import { Restaurant } from './restaurant';
@@ -22,8 +23,6 @@ export const LiveSession = Session.extend({
   subtotalMinor: z.number(),
 });
 export type LiveSession = z.infer<typeof LiveSession>;
-
-const FLOOR = ['waiter', 'cashier', 'manager'] as const;
 
 export const sessionEndpoints = endpoints({
   'POST /sessions': {

@@ -7,7 +7,6 @@ export interface UserRow {
   id: string;
   /** Lower case. Null when no provider has vouched for an address. */
   email: string | null;
-  createdAt: number;
 }
 
 export interface StaffRow {
@@ -75,7 +74,6 @@ export async function up(schema: SchemaModule): Promise<void> {
     .createTable('users')
     .addColumn('id', 'text', primary)
     .addColumn('email', 'text')
-    .addColumn('createdAt', 'bigint', required)
     .execute();
   await schema
     .createIndex('users_by_email')

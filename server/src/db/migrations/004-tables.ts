@@ -22,7 +22,6 @@ export interface SessionRow {
   openedAt: number;
   /** When a phone last joined or called. */
   activeAt: number;
-  closedAt: number | null;
   rev: number;
 }
 
@@ -73,7 +72,6 @@ export async function up(schema: SchemaModule): Promise<void> {
     .addColumn('status', 'text', required)
     .addColumn('openedAt', 'bigint', required)
     .addColumn('activeAt', 'bigint', required)
-    .addColumn('closedAt', 'bigint')
     .addColumn('rev', 'integer', required)
     .execute();
   await schema

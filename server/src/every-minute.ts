@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { MINUTE_MS } from '@tableside/core/durations';
-import type { Services } from '../services';
+import type { Services } from './services';
 
 const CHECK_MS = 200;
 

@@ -1,7 +1,7 @@
 import type { Bill, Sent } from '@tableside/core/api';
-import type { ApiClient } from '../testing/api-client';
-import { order } from '../testing/restaurant';
-import { startRestaurant } from '../testing/test-server';
+import type { ApiClient } from './api-client';
+import { order } from './restaurant';
+import { startRestaurant } from './test-server';
 
 /** A restaurant with a cashier, and a table that has ordered one dish at each price. */
 export async function tableOwing(
