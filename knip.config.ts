@@ -7,7 +7,7 @@ export default {
       entry: [
         'scripts/tasks/*.ts',
         'bench/*.ts',
-        'bench/support/floor-server.ts',
+        'bench/support/*-server.ts',
         'e2e/support/server-entry.ts',
         'e2e/faults/*.{test,config}.ts',
       ],

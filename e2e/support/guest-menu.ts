@@ -1,5 +1,4 @@
 import { expect, type Page } from '@playwright/test';
-
 import { press } from './steps';
 
 export const dishList = (page: Page) => page.getByTestId('dish-list');

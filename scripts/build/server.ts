@@ -34,24 +34,33 @@ async function bundle(entry: string, outdir: string): Promise<void> {
   });
 }
 
-const SERVER_INPUTS = [
-  'server/src',
-  'packages',
-  'package.json',
-  'scripts/build/server.ts',
-];
+const bundled = (name: string, title: string, entry: string): Target => ({
+  name,
+  title,
+  inputs: [
+    entry,
+    'server/src',
+    'packages',
+    'package.json',
+    'scripts/build/server.ts',
+  ],
+  build: (outDir) => bundle(entry, outDir),
+});
 
-export const server: Target = {
-  name: 'server',
-  title: 'the server',
-  inputs: SERVER_INPUTS,
-  build: (outDir) => bundle('server/src/cli/tableside.ts', outDir),
-};
+export const server = bundled(
+  'server',
+  'the server',
+  'server/src/cli/tableside.ts',
+);
 
-/** The same server with a clock that browser tests can set. It is never packed. */
-export const testServer: Target = {
-  name: 'test-server',
-  title: 'the server for browser tests',
-  inputs: [...SERVER_INPUTS, 'e2e/support/server-entry.ts'],
-  build: (outDir) => bundle('e2e/support/server-entry.ts', outDir),
-};
+// These two are never packed.
+export const testServer = bundled(
+  'test-server',
+  'the server for tests',
+  'e2e/support/server-entry.ts',
+);
+export const benchServer = bundled(
+  'bench-server',
+  'the server for benchmarks',
+  'bench/support/every-route-server.ts',
+);

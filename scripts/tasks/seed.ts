@@ -2,13 +2,13 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { seedDemo, YEAR_OF_ITEMS } from '../../bench/support/history';
-import { USUAL_DISHES } from '../../bench/support/restaurant';
+import { MANY_DISHES } from '../../bench/support/restaurant';
 import { buildProduct } from '../build/product';
 
 const { values } = parseArgs({
   options: {
     dir: { type: 'string', default: 'demo-data/large' },
-    dishes: { type: 'string', default: String(10 * USUAL_DISHES) },
+    dishes: { type: 'string', default: String(MANY_DISHES) },
     items: { type: 'string', default: String(YEAR_OF_ITEMS) },
   },
 });
