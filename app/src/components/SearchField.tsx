@@ -68,7 +68,10 @@ export function SearchField({ label, value, onChange, style }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, rtl && layout.rightToLeftInput]}
+        style={[
+          styles.input,
+          rtl ? layout.rightToLeftInput : typed === '' && styles.noClear,
+        ]}
       />
       {typed !== '' && (
         <IconButton
@@ -86,6 +89,7 @@ const styles = StyleSheet.create({
   pill: { justifyContent: 'center', borderRadius: radius.pill },
   icon: { position: 'absolute', start: space.lg, pointerEvents: 'none' },
   clear: { position: 'absolute', end: 0 },
+  noClear: { paddingRight: space.sm },
   input: {
     ...font('regular'),
     fontSize: typeScale.body.fontSize,

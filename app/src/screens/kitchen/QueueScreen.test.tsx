@@ -63,9 +63,9 @@ test('a manager at the queue hears an order once, and its cancellation different
   const { items } = open([], 'manager').connection;
   await screen.findByText('Queue clear');
   act(() => items.accept(orderItem()));
-  await screen.findByText('1 × Tea');
+  await screen.findByLabelText('Start 1 × Tea');
   act(() => items.accept(orderItem({ id: 'i2', qty: 2 })));
-  await screen.findByText('2 × Tea');
+  await screen.findByLabelText('Start 2 × Tea');
   act(() => items.accept(orderItem({ status: 'cancelled', rev: 1 })));
   await screen.findByText('Cancelled · Do not make');
   expect(play.mock.calls).toEqual([['order'], ['trouble']]);

@@ -20,7 +20,7 @@ export function DishSummary({
     <View style={layout.stack}>
       <View style={styles.words}>
         <View style={styles.title}>
-          <Text variant="title" heading={1} style={layout.fill}>
+          <Text variant="title" heading={1} style={layout.shrink}>
             {dish.name}
           </Text>
           <Text variant="name" weight="bold">
@@ -53,7 +53,13 @@ export function DishSummary({
 
 const styles = StyleSheet.create({
   words: { gap: space.xs },
-  title: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
+  // A long name takes the whole width, with the price beneath it.
+  title: {
+    ...layout.spread,
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    rowGap: 0,
+  },
   figures: {
     rowGap: space.xs,
     paddingHorizontal: space.md,

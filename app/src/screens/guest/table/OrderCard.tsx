@@ -124,7 +124,7 @@ function ItemRow({ item }: { item: OrderItem }) {
 const styles = StyleSheet.create({
   card: { gap: space.md, paddingVertical: space.md },
   header: { ...layout.wrap, justifyContent: 'space-between', rowGap: 0 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  words: { flexGrow: 1, flexShrink: 1 },
   struck: { color: colors.secondary, textDecorationLine: 'line-through' },
   action: { flexGrow: 1, flexBasis: 140 },
 });
