@@ -1,6 +1,6 @@
 import type { ApiClient } from '../server/src/testing/api-client';
 import { group } from '../server/src/testing/menu';
-import { listedDishes } from '../server/src/testing/shortcuts';
+import { menuDishes } from '../server/src/testing/shortcuts';
 import { expectLive } from './support/board';
 import { fillCart, sendButton } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
@@ -11,7 +11,7 @@ const path = '/app/sold-out';
 
 /** Each dish on the guest's menu, with its choices. */
 async function menuOf(guest: ApiClient): Promise<string[]> {
-  return (await listedDishes(guest))
+  return (await menuDishes(guest))
     .flatMap((dish) => [
       dish,
       ...dish.optionGroups.flatMap(({ choices }) => choices),

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { openRestaurant } from '../../server/src/testing/restaurant';
-import { listedDishes } from '../../server/src/testing/shortcuts';
+import { menuDishes } from '../../server/src/testing/shortcuts';
 import { startTcpProxy } from '../support/tcp-proxy';
 import { startTestServer } from '../support/test-server';
 import { cartOf, guestPhone, kitchenScreen } from './devices';
@@ -39,7 +39,7 @@ async function furnish({ owner, addDish }) {
     }));
     await addDish(name, 900, { stockLinks });
   }
-  return listedDishes(owner);
+  return menuDishes(owner);
 }
 
 test(`no order is lost or doubled through a faulty network and ${KILLS} kills (seed ${SEED})`, async () => {

@@ -2,7 +2,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startPostgres } from '../../scripts/postgres';
 import { apiClient } from '../../server/src/testing/api-client';
 import { openRestaurant, order } from '../../server/src/testing/restaurant';
-import { listedDishes } from '../../server/src/testing/shortcuts';
+import { menuDishes } from '../../server/src/testing/shortcuts';
 import { listen } from '../../server/src/testing/socket';
 import { emptyDatabase } from '../../server/src/testing/test-server';
 import { addStockedDish } from '../support/seeding';
@@ -56,13 +56,13 @@ test('an order sent to one process reaches a kitchen on another, however large',
 test('menus, revoked tokens and sign-in limits agree across processes', async () => {
   const { servers, on, owner, hire, seatGuest, tea } = await cluster();
   const [guest, chef] = [on(1, await seatGuest()), await hire('chef')];
-  expect(await listedDishes(guest)).toHaveLength(1);
+  expect(await menuDishes(guest)).toHaveLength(1);
   await owner.call('PATCH /dishes/:id', {
     params: tea,
     body: { available: false },
   });
   await expect(order(guest, tea)).rejects.toThrow('lines_excluded');
-  await expect.poll(() => listedDishes(guest), SOON).toEqual([]);
+  await expect.poll(() => menuDishes(guest), SOON).toEqual([]);
 
   const socket = await listen(on(2, chef));
   await chef.call('POST /auth/sign-out');

@@ -1,11 +1,6 @@
 import { expect, test } from 'vitest';
-import {
-  addLanguages,
-  addSlot,
-  group,
-  listed,
-  menuDishes,
-} from '../testing/menu';
+import { addLanguages, addSlot, group, listed } from '../testing/menu';
+import { menuDishes } from '../testing/shortcuts';
 import { startRestaurant } from '../testing/test-server';
 
 test('codes are unique whatever their case, and must be language codes', async () => {

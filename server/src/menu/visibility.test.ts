@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { addSlot, group, listed, menuDishes } from '../testing/menu';
+import { addSlot, group, listed } from '../testing/menu';
+import { menuDishes } from '../testing/shortcuts';
 import { order } from '../testing/restaurant';
 import { startRestaurant } from '../testing/test-server';
 

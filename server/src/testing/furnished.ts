@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { ROLES, type Role } from '@tableside/core/roles';
 import type { ApiClient } from './api-client';
 import { openRestaurant, order, signIn } from './restaurant';
-import { payAndClose, payInCash } from './shortcuts';
+import { move, payAndClose, payInCash } from './shortcuts';
 import { startServer } from './test-server';
 
 export function fileForm(
@@ -66,10 +66,7 @@ export async function furnishedServer() {
     throw new Error('An item is missing.');
   await advance(readyItem, 'ready');
   for (const item of [servedItem, ratedItem]) await advance(item, 'served');
-  await owner.call('PATCH /order-items/:id', {
-    params: cancelledItem,
-    body: { status: 'cancelled' },
-  });
+  await move(owner, cancelledItem, 'cancelled');
   const complaint = await billed.call('POST /ratings', {
     body: { dishId: dish.id, stars: 1, comment: MARK },
   });

@@ -1,5 +1,6 @@
 import type { Sent } from '@tableside/core/api';
 import type { ApiClient } from './api-client';
+import { menuDishes } from './shortcuts';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
@@ -29,14 +30,6 @@ export const addCategory = (admin: ApiClient, name: string, station?: string) =>
 export async function addLanguages(admin: ApiClient, ...codes: string[]) {
   for (const code of codes)
     await admin.call('POST /languages', { body: { code, name: code } });
-}
-
-export async function menuDishes(
-  client: ApiClient,
-  query?: Sent<'GET /menu', 'query'>,
-) {
-  const { categories } = await client.call('GET /menu', { query });
-  return categories.flatMap(({ dishes }) => dishes);
 }
 
 export const listed = async (

@@ -1,8 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import type { Dish, OrderItem, Sent, Table } from '@tableside/core/api';
+import type {
+  Dish,
+  OrderItem,
+  OrderLine,
+  Sent,
+  Table,
+} from '@tableside/core/api';
 import type { TargetStatus } from '@tableside/core/item-status';
 import type { Role } from '@tableside/core/roles';
 import { apiClient, type ApiClient } from './api-client';
+import { move, stepsUpTo } from './shortcuts';
 
 /** Any running server whose sign-in codes can be read. */
 export interface Reachable {
@@ -90,25 +97,31 @@ export async function openRestaurant(
 
     /** Moves a new item through each step up to `status`. */
     async advance(
-      { id }: Pick<OrderItem, 'id'>,
+      item: Pick<OrderItem, 'id'>,
       status: Exclude<TargetStatus, 'cancelled'>,
     ): Promise<void> {
-      const steps = ['preparing', 'ready', 'served'] as const;
-      for (const step of steps.slice(0, steps.indexOf(status) + 1)) {
-        await owner.call('PATCH /order-items/:id', {
-          params: { id },
-          body: { status: step },
-        });
-      }
+      for (const step of stepsUpTo(status)) await move(owner, item, step);
     },
   };
 }
 
 export type TestRestaurant = Awaited<ReturnType<typeof openRestaurant>>;
 
+/** An order's line for one serving. */
+export const one = (
+  { id }: Pick<Dish, 'id'>,
+  more: Partial<OrderLine> = {},
+) => ({ dishId: id, qty: 1, ...more });
+
+export const send = (
+  guest: ApiClient,
+  lines: ReturnType<typeof one>[],
+  key?: string,
+) => guest.attempt('POST /orders', { body: { lines }, key });
+
 /** Sends one serving of each dish. */
 export function order(guest: ApiClient, ...dishes: Pick<Dish, 'id'>[]) {
   return guest.call('POST /orders', {
-    body: { lines: dishes.map(({ id }) => ({ dishId: id, qty: 1 })) },
+    body: { lines: dishes.map((dish) => one(dish)) },
   });
 }

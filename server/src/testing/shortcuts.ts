@@ -1,3 +1,5 @@
+import type { OrderItem, Sent } from '@tableside/core/api';
+import type { ItemStatus } from '@tableside/core/item-status';
 import type { ApiClient } from './api-client';
 
 /** Pays a Session's bill in cash, as a cashier or manager. */
@@ -22,8 +24,22 @@ export async function payAndClose(
   await cashier.call('POST /sessions/:id/close', { params: { id: sessionId } });
 }
 
-export async function listedDishes(guest: ApiClient) {
-  return (await guest.call('GET /menu')).categories.flatMap(
-    (category) => category.dishes,
-  );
+export async function menuDishes(
+  client: ApiClient,
+  query?: Sent<'GET /menu', 'query'>,
+) {
+  const { categories } = await client.call('GET /menu', { query });
+  return categories.flatMap(({ dishes }) => dishes);
 }
+
+const STEPS = ['preparing', 'ready', 'served'] as const;
+
+/** The moves that take a new item to `status`. */
+export const stepsUpTo = (status: ItemStatus) =>
+  STEPS.slice(0, STEPS.findIndex((step) => step === status) + 1);
+
+export const move = (
+  staff: ApiClient,
+  { id }: Pick<OrderItem, 'id'>,
+  status: ItemStatus,
+) => staff.call('PATCH /order-items/:id', { params: { id }, body: { status } });

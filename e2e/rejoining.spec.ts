@@ -1,0 +1,31 @@
+import { fillCart, sendButton } from './support/cart';
+import { expect, test } from './support/fixtures';
+import { expectText, openTab, press } from './support/steps';
+
+test('a phone that joins again with an unconfirmed order is told that it went', async ({
+  restaurant,
+  guestPage,
+  wifi,
+}) => {
+  const { owner } = restaurant;
+  await restaurant.addDish('Soup', 500);
+  const table = await restaurant.addTable();
+  const guest = await guestPage(table, { via: wifi });
+  await fillCart(guest, 'Soup');
+  void wifi.loseReplyTo(/^POST \/orders /);
+  await sendButton(guest).click();
+  await expectText(guest, 'Your order is not confirmed yet');
+
+  const [{ id, phones }] = await owner.call('GET /sessions');
+  await owner.call('DELETE /sessions/:id/phones/:phoneId', {
+    params: { id, phoneId: phones[0].id },
+  });
+  wifi.restore();
+  await guest.goto(`/t/${table.code}`);
+  await expectText(guest, 'Your visit has ended');
+  await press(guest, 'Join this table again');
+
+  await openTab(guest, 'Cart');
+  await expectText(guest, 'Your cart is empty');
+  expect(await owner.call('GET /order-items')).toHaveLength(1);
+});
