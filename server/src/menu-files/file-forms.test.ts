@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
@@ -87,20 +88,21 @@ test.each<[string, string | Buffer | Promise<Buffer>]>([
 });
 
 test.each([
-  [
-    'Shift_JIS',
-    '商品名,価格,説明\nきつねうどん,680,あまからいおあげをのせたうどんです',
-    'きつねうどん',
-  ],
-  [
-    'windows-1251',
-    'Название;Цена;Описание\nБорщ;350;Горячий суп со сметаной и свежей зеленью',
-    'Борщ',
-  ],
-])('%s is read, and the guess is reported', async (encoding, text, name) => {
+  ['cp932', '商品名,価格\nきつねうどん,680'],
+  ['windows-1251', 'Название;Цена\nБорщ;350\nПельмени;420'],
+  ['windows-1256', 'name,name_en,price\nشاي بالنعناع,Mint tea,30'],
+  ['windows-1250', 'name,price\nŻurek,18\nGołąbki,24'],
+])('%s is read, and the guess is reported', async (encoding, text) => {
   const report = await previewOf(iconv.encode(text, encoding));
-  expect(report.dishes).toMatchObject([{ name }]);
-  expect(problemLines(report)).toContain(`is read as ${encoding}`);
+  expect(report.dishes).toEqual((await previewOf(text)).dishes);
+  expect(problemLines(report).toLowerCase()).toContain(`is read as ${encoding}`);
+});
+
+test('an accent far down a long UTF-8 file is read as one', async () => {
+  const { dishes, encoding } = await previewOf(
+    `name,price,notes\nTea,2,${'plain '.repeat(50_000)}\nCafé,3`,
+  );
+  expect([dishes[1]?.name, encoding]).toEqual(['Café', null]);
 });
 
 test('the admin can overrule the encoding', async () => {
@@ -121,11 +123,15 @@ test('text that was damaged before it reached us is reported', async () => {
 });
 
 test.each([
-  ['', /is empty/],
-  ['name,price\nTea,2\n"Big soup,3\nStew,4', /Row 3 has a quotation mark/],
-  ['\u00d0\u00cf\u0011\u00e0\0\0\0', /not a CSV, TSV or XLSX file/],
-  ['PK\x03\x04 and no more', /damaged/],
-])('%j is refused with its cause', async (file, cause) => {
+  ['an empty file', '', /is empty/],
+  ['an open quotation', 'name,price\nTea,2\n"Big soup,3\nStew,4', /Row 3 has a quotation mark/],
+  ['an .xls file', Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex'), /\.xls,.*save it as \.xlsx/],
+  ['an .ods file', zipSync({ 'content.xml': Buffer.from('<office:document-content/>') }), /\.ods,.*save it as \.xlsx/],
+  ['a PDF', '%PDF-1.7', /PDF/],
+  ['a cut-off workbook', 'PK\x03\x04 and no more', /damaged/],
+  ['too many rows', 'Tea,2\n'.repeat(60_001), /more than 60,000 rows/],
+  ['too many columns', 'Tea,'.repeat(301), /more than 300 columns/],
+])('%s is refused with its cause', async (_, file, cause) => {
   await expect(previewOf(file)).rejects.toThrow(cause);
 });
 

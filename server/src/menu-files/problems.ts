@@ -1,13 +1,19 @@
 import type { ImportProblem } from '@tableside/core/api';
 import { FIELD_LABELS } from '@tableside/core/menu-field-labels';
 import { ZodError } from 'zod';
-import { ApiError } from '../http/api-error';
+import { ApiError, invalid } from '../http/api-error';
 import { someOf } from '../menu/some-of';
 
 export type Place = Pick<ImportProblem, 'row' | 'sheet'>;
 
 /** Why a row cannot be imported. */
 export class RowError extends Error {}
+
+export const unreadableFile = (): ApiError =>
+  invalid(
+    'file',
+    'This is not a CSV, TSV or .xlsx file, or it is damaged. Other kinds, such as .xls, .ods, .numbers, PDF or a workbook with a password, cannot be read. Open it in your spreadsheet and save it as .xlsx or “CSV UTF-8”.',
+  );
 
 const LONGEST_QUOTE = 60;
 const MOST_LISTED = 5000;

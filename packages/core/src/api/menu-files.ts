@@ -101,7 +101,7 @@ export const ImportReport = z.object({
   languages: z.array(z.object({ code: z.string(), name: z.string() })),
   /** The sheets of a workbook that hold anything. */
   sheets: z.array(z.string()),
-  /** How a text file was read; null for a workbook. */
+  /** How a text file was read, if that was a guess or the admin's choice. */
   encoding: z.string().nullable(),
   /** Whether some price, such as 1.250, depends on the decimal mark. */
   decimalMarkMatters: z.boolean(),

@@ -120,14 +120,14 @@ export async function readMenu(
   }));
   const columns = listColumns(assigned, settings);
 
-  const sheetNames = encoding ? [] : sheets.map(({ name }) => name);
+  const sheetNames = sheets.map(({ name }) => name).filter(Boolean);
   const read = tables.map(({ name }) => name);
   if (sheetNames.length > 1 && !settings.sheet)
     problems.note(
       header,
       `Of the workbook’s ${sheetNames.length} sheets, these are read: ${listed(read, 30)}.`,
     );
-  if (encoding && !settings.encoding && !/^(UTF|ASCII)/.test(encoding))
+  if (encoding && !settings.encoding)
     problems.note(
       header,
       `The file does not state its encoding and is read as ${encoding}. If letters look wrong, choose another.`,

@@ -1,6 +1,7 @@
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 import readXlsx from 'read-excel-file/universal';
-import { ApiError, invalid, tooLarge } from '../../http/api-error';
+import { ApiError, tooLarge } from '../../http/api-error';
+import { unreadableFile } from '../problems';
 import type { Cell, Sheet } from './cell';
 
 const MOST_UNPACKED_MB = 60;
@@ -69,10 +70,6 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
       rows: data.map((row) => row.map(toCell)),
     }));
   } catch (error) {
-    if (error instanceof ApiError) throw error;
-    throw invalid(
-      'file',
-      'This file is damaged or is not an .xlsx workbook. Save it again from your spreadsheet as .xlsx or “CSV UTF-8”.',
-    );
+    throw error instanceof ApiError ? error : unreadableFile();
   }
 }

@@ -1,26 +1,9 @@
+import { TEXT_ENCODINGS } from '@tableside/core/text-encodings';
 import { Card } from '../../../components/Card';
 import { Select } from '../../../components/Select';
 import type { ChoosingProps } from './ColumnList';
 
-const ENCODINGS = Object.entries({
-  'UTF-8': 'Unicode',
-  'UTF-16LE': 'Unicode',
-  'windows-1252': 'Western European',
-  'windows-1250': 'Central European',
-  'windows-1251': 'Cyrillic',
-  'windows-1253': 'Greek',
-  'windows-1254': 'Turkish',
-  'windows-1255': 'Hebrew',
-  'windows-1256': 'Arabic',
-  'windows-1257': 'Baltic',
-  'windows-1258': 'Vietnamese',
-  'windows-874': 'Thai',
-  Shift_JIS: 'Japanese',
-  GB18030: 'Simplified Chinese',
-  Big5: 'Traditional Chinese',
-  'EUC-KR': 'Korean',
-  macintosh: 'Western European, Mac',
-}).map(([value, name]) => ({ value, label: `${name} (${value})` }));
+const ENCODINGS = Object.entries(TEXT_ENCODINGS).map(([value, name]) => ({ value, label: `${name} (${value})` }));
 
 const DECIMAL_MARKS = [
   { value: '', label: 'Judge by the other prices' },
@@ -30,10 +13,7 @@ const DECIMAL_MARKS = [
 
 /** The settings that this file gives a reason for. */
 export function ReadingSettings({ report, choices, onChoose }: ChoosingProps) {
-  const { sheets, decimalMarkMatters } = report;
-  const isSure =
-    !choices.encoding && /^(UTF|ASCII)/.test(report.encoding ?? '');
-  const encoding = isSure ? null : report.encoding;
+  const { sheets, encoding, decimalMarkMatters } = report;
   if (sheets.length < 2 && !encoding && !decimalMarkMatters) return null;
   return (
     <Card>

@@ -1,0 +1,20 @@
+/** The encodings in which spreadsheets save text, with what each is for. A menu file is taken to be in one of them. */
+export const TEXT_ENCODINGS = {
+  'UTF-8': 'Unicode',
+  'UTF-16': 'Unicode',
+  'windows-1252': 'Western European',
+  'windows-1250': 'Central European',
+  'windows-1251': 'Cyrillic',
+  'windows-1253': 'Greek',
+  'windows-1254': 'Turkish',
+  'windows-1255': 'Hebrew',
+  'windows-1256': 'Arabic',
+  'windows-1257': 'Baltic',
+  'windows-1258': 'Vietnamese',
+  CP874: 'Thai',
+  CP932: 'Japanese',
+  GB18030: 'Simplified Chinese',
+  Big5: 'Traditional Chinese',
+  CP949: 'Korean',
+  macintosh: 'Western European, Mac',
+};
