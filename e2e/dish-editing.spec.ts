@@ -167,3 +167,25 @@ test('a photo is picked and saved, and a file that is no picture is refused', as
     60,
   );
 });
+
+test('a new category is an existing one in another letter case, but not with another accent', async ({
+  restaurant,
+  staffPage,
+}) => {
+  const { owner } = restaurant;
+  await owner.call('POST /categories', { body: { names: { en: 'Bò' } } });
+  const page = await staffPage(owner);
+  await press(page, 'Add your first dish');
+  for (const category of ['BÒ', 'Bơ']) {
+    await field(page, 'Name').fill(`Dish of ${category}`);
+    await field(page, 'Price (EUR)').fill('5');
+    await pick(page, 'Category', 'New category…');
+    await field(page, 'Name of the new category').fill(category);
+    await press(page, 'Save and add another');
+    await expect(field(page, 'Name')).toHaveValue('');
+  }
+  expect(await owner.call('GET /categories')).toMatchObject([
+    { names: { en: 'Bò' } },
+    { names: { en: 'Bơ' } },
+  ]);
+});

@@ -65,3 +65,14 @@ test('variations pool their allergens and share only the diets that all of them 
   );
   expect(partly.dishes).toMatchObject([{ allergens: null }]);
 });
+
+test.each(['(0.50)', '0.50-'])(
+  'an exported choice priced %s never becomes a surcharge',
+  async (price) => {
+    const report = await previewOf(
+      `tableside_row,name,price\ndish,Stew,9\ngroup,Side,\nchoice,No rice,${price}`,
+    );
+    expect(report.dishes).toEqual([]);
+    expect(problemLines(report)).toMatch(/4 skipped: .*minus in front/);
+  },
+);

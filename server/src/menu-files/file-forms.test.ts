@@ -95,7 +95,9 @@ test.each([
 ])('%s is read, and the guess is reported', async (encoding, text) => {
   const report = await previewOf(iconv.encode(text, encoding));
   expect(report.dishes).toEqual((await previewOf(text)).dishes);
-  expect(problemLines(report).toLowerCase()).toContain(`is read as ${encoding}`);
+  expect(problemLines(report).toLowerCase()).toContain(
+    `is read as ${encoding}`,
+  );
 });
 
 test('an accent far down a long UTF-8 file is read as one', async () => {
@@ -124,9 +126,21 @@ test('text that was damaged before it reached us is reported', async () => {
 
 test.each([
   ['an empty file', '', /is empty/],
-  ['an open quotation', 'name,price\nTea,2\n"Big soup,3\nStew,4', /Row 3 has a quotation mark/],
-  ['an .xls file', Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex'), /\.xls,.*save it as \.xlsx/],
-  ['an .ods file', zipSync({ 'content.xml': Buffer.from('<office:document-content/>') }), /\.ods,.*save it as \.xlsx/],
+  [
+    'an open quotation',
+    'name,price\nTea,2\n"Big soup,3\nStew,4',
+    /Row 3 has a quotation mark/,
+  ],
+  [
+    'an .xls file',
+    Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex'),
+    /\.xls,.*save it as \.xlsx/,
+  ],
+  [
+    'an .ods file',
+    zipSync({ 'content.xml': Buffer.from('<office:document-content/>') }),
+    /\.ods,.*save it as \.xlsx/,
+  ],
   ['a PDF', '%PDF-1.7', /PDF/],
   ['a cut-off workbook', 'PK\x03\x04 and no more', /damaged/],
   ['too many rows', 'Tea,2\n'.repeat(60_001), /more than 60,000 rows/],

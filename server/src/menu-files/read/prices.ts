@@ -34,6 +34,9 @@ const ADVICE: Partial<Record<AmountProblem, string>> = {
 /** "5+" and "500円〜" mean "from". */
 const OPEN_ENDED = /[~〜～<>≈]|\p{Nd}.*\+/u;
 
+/** How a spreadsheet may save a negative: "(0.50)" or "0.50-". Only an export has such prices. */
+const ACCOUNTING_NEGATIVE = /\(.*\)|\d-$/;
+
 const opposite = (mark: string): DecimalMark => (mark === ',' ? '.' : ',');
 
 const saysMore = (text: string) =>
@@ -92,6 +95,10 @@ export class Prices {
     const cell = row.cells[column.index] ?? '';
     const text = String(cell);
     if (!text) throw new RowError('There is no price.');
+    if (row.exact && ACCOUNTING_NEGATIVE.test(text))
+      throw new RowError(
+        `The price ${quoted(text)} is ambiguous. Write a negative one with a minus in front.`,
+      );
     const digits =
       column.field === 'priceCents' ? 0 : this.restaurant.currencyDigits;
     const amount = parseAmount(

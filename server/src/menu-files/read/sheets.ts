@@ -11,13 +11,17 @@ export async function readSheets(
   bytes: Buffer,
   chosenEncoding?: string,
 ): Promise<{ sheets: Sheet[]; encoding: string | null }> {
-  const encoding = isWorkbook(bytes) ? null : chosenEncoding || encodingOf(bytes);
+  const encoding = isWorkbook(bytes)
+    ? null
+    : chosenEncoding || encodingOf(bytes);
   const all = encoding
     ? [{ name: '', rows: readTextFile(bytes, encoding, MOST_ROWS + 1) }]
     : await readWorkbook(bytes);
   const rows = all.flatMap((sheet) => sheet.rows);
   if (rows.length > MOST_ROWS)
-    throw tooLarge(`The file has more than ${MOST_ROWS.toLocaleString('en')} rows.`);
+    throw tooLarge(
+      `The file has more than ${MOST_ROWS.toLocaleString('en')} rows.`,
+    );
   if (rows.some((row) => row.findLastIndex(isFilled) >= MOST_COLUMNS))
     throw tooLarge(`The file has more than ${MOST_COLUMNS} columns.`);
   const sheets = all.filter((sheet) =>

@@ -7,10 +7,15 @@ import { invalid } from '../../http/api-error';
 import { unguarded } from '../formula-guard';
 import { quoted, unreadableFile } from '../problems';
 import type { Cell } from './cell';
-import { findHeader, looksLikeDish, ROWS_SEARCHED_FOR_HEADER } from './find-header';
+import {
+  findHeader,
+  looksLikeDish,
+  ROWS_SEARCHED_FOR_HEADER,
+} from './find-header';
 
 /** The comma comes last, since it also splits "7,50". */
 const SEPARATORS = ['\t', ';', '|', ','];
+const SAMPLE_LENGTH = 50_000;
 
 export function encodingOf(bytes: Buffer): string {
   const { encoding } = chardet.detect(bytes, {
@@ -24,7 +29,7 @@ export function encodingOf(bytes: Buffer): string {
 /** The separator that brings out a menu's header, or else its dishes. Counting separators is misled by titles and by "7,50". */
 function separatorOf(text: string): string | undefined {
   const readings = SEPARATORS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(text, {
+    const { data } = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
       delimiter,
       preview: ROWS_SEARCHED_FOR_HEADER,
     });
@@ -41,7 +46,11 @@ function separatorOf(text: string): string | undefined {
   return best?.delimiter;
 }
 
-export function readTextFile(bytes: Buffer, encoding: string, mostRows: number): Cell[][] {
+export function readTextFile(
+  bytes: Buffer,
+  encoding: string,
+  mostRows: number,
+): Cell[][] {
   if (!iconv.encodingExists(encoding))
     throw invalid('encoding', `There is no encoding ${quoted(encoding)}.`);
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
@@ -58,4 +67,3 @@ export function readTextFile(bytes: Buffer, encoding: string, mostRows: number):
     );
   return data.map((row) => row.map((cell) => unguarded(cell.trim())));
 }
-

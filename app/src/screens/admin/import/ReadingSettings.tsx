@@ -3,7 +3,10 @@ import { Card } from '../../../components/Card';
 import { Select } from '../../../components/Select';
 import type { ChoosingProps } from './ColumnList';
 
-const ENCODINGS = Object.entries(TEXT_ENCODINGS).map(([value, name]) => ({ value, label: `${name} (${value})` }));
+const ENCODINGS = Object.entries(TEXT_ENCODINGS).map(([value, name]) => ({
+  value,
+  label: `${name} (${value})`,
+}));
 
 const DECIMAL_MARKS = [
   { value: '', label: 'Judge by the other prices' },
