@@ -91,7 +91,10 @@ test.each([
   ['cp932', '商品名,価格\nきつねうどん,680'],
   ['windows-1251', 'Название;Цена\nБорщ;350\nПельмени;420'],
   ['windows-1256', 'name,name_en,price\nشاي بالنعناع,Mint tea,30'],
-  ['windows-1250', 'name,price\nŻurek,18\nGołąbki,24'],
+  [
+    'windows-1250',
+    'name,price\nŻurek śląski,18\nGołąbki w sosie pomidorowym,24',
+  ],
 ])('%s is read, and the guess is reported', async (encoding, text) => {
   const report = await previewOf(iconv.encode(text, encoding));
   expect(report.dishes).toEqual((await previewOf(text)).dishes);

@@ -18,7 +18,7 @@ import { Select } from '../../../components/Select';
 import { Text } from '../../../components/Text';
 import type { ReadingChoices } from '../../../services/menu-files';
 import { useRestaurant } from '../../../services/reads';
-import { countOf } from './wording';
+import { counted } from '../../counted';
 
 /** A till's export has dozens of columns that no menu needs; a hand-kept sheet has a few, worth seeing. */
 const MOST_UNUSED_SHOWN = 4;
@@ -80,7 +80,7 @@ export function ColumnList({ report, choices, onChoose }: ChoosingProps) {
       {folded.length > 0 && (
         <Button
           look="outlined"
-          label={`Show ${countOf(folded.length, 'column')} not imported`}
+          label={`Show ${counted(folded.length, 'column')} not imported`}
           onPress={() => setShowAll(true)}
         />
       )}

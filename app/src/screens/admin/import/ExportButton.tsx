@@ -4,9 +4,8 @@ import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
-import { Notice } from '../../../components/Notice';
+import { FailureNotice } from '../../../components/FailureNotice';
 import { Text } from '../../../components/Text';
-import { useErrorText } from '../../../locales/error-text';
 import { useExportMenu } from '../../../services/menu-files';
 
 export function ExportButton() {
@@ -26,7 +25,6 @@ export function ExportButton() {
 
 function ExportDialog({ onClose }: { onClose: () => void }) {
   const download = useExportMenu();
-  const errorText = useErrorText();
   const saving = (format: MenuFileFormat) => ({
     busy: download.isPending && download.variables === format,
     onPress: () => download.mutate(format, { onSuccess: onClose }),
@@ -37,9 +35,7 @@ function ExportDialog({ onClose }: { onClose: () => void }) {
         One sheet with every dish, translation, option, time slot and allergen.
         Change prices in it or hand it to a translator, then import it again.
       </Text>
-      {download.error && (
-        <Notice kind="error" title={errorText(download.error)} />
-      )}
+      <FailureNotice error={download.error} />
       <Button label="Excel workbook (.xlsx)" {...saving('xlsx')} />
       <Button look="outlined" label="CSV file" {...saving('csv')} />
     </Dialog>

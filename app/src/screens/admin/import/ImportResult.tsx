@@ -3,8 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { Empty } from '../../../components/States';
+import { dishCount } from '../../counted';
 import { ProblemList } from './ProblemList';
-import { dishCount } from './wording';
 
 interface Props {
   report: ImportReport;

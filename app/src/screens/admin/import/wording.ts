@@ -1,10 +1,5 @@
 import type { ImportReport } from '@tableside/core/api';
-
-export const countOf = (count: number, one: string, many = `${one}s`): string =>
-  `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
-
-export const dishCount = (count: number): string =>
-  countOf(count, 'dish', 'dishes');
+import { dishCount } from '../../counted';
 
 export const hasChanges = ({
   created,

@@ -4,8 +4,7 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Switch } from '../../../components/Switch';
-import { showToast } from '../../../components/Toast';
-import { useErrorText } from '../../../locales/error-text';
+import { useFailureToast } from '../../../components/use-failure-toast';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useEditLanguage } from '../../../services/menu-editor';
 
@@ -24,7 +23,7 @@ export function LanguageRow({
 }: Props) {
   const navigation = useAppNavigation();
   const edit = useEditLanguage();
-  const errorText = useErrorText();
+  const onError = useFailureToast();
 
   const translate = () =>
     navigation.navigate('StaffTabs', {
@@ -32,10 +31,7 @@ export function LanguageRow({
       params: { tab: 'translations', lang: code },
     });
   const offer = (on: boolean) =>
-    edit.mutate(
-      { params: { code }, body: { enabled: on } },
-      { onError: (error) => showToast(errorText(error), 'error') },
-    );
+    edit.mutate({ params: { code }, body: { enabled: on } }, { onError });
 
   return (
     <Row

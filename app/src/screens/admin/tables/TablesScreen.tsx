@@ -14,6 +14,7 @@ import { Empty, QueryState } from '../../../components/States';
 import { printTableCards } from '../../../printing/table-cards';
 import { usePublicAddress } from '../../../services/public-address';
 import { useRestaurant, useTables } from '../../../services/reads';
+import { counted } from '../../counted';
 import { NoAddressNotice } from '../LinkQr';
 import { TableDialog } from './TableDialog';
 import { TableQrDialog } from './TableQrDialog';
@@ -34,7 +35,7 @@ export function TablesScreen() {
     <Row
       key={id}
       title={tableName(label)}
-      detail={`${seats} ${seats === 1 ? 'seat' : 'seats'} · code ${code}`}
+      detail={`${counted(seats, 'seat')} · code ${code}`}
     >
       <IconButton
         icon={QrCode}

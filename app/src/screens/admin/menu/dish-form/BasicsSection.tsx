@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { NumberField, TextField } from '../../../../components/form/fields';
+import { MoneyField, TextField } from '../../../../components/form/fields';
 import { Select } from '../../../../components/Select';
 import { useNameIn } from '../../../../services/formats';
 import { formLayout } from '../form-layout';
@@ -11,7 +11,6 @@ import { TranslatedField } from './TranslatedField';
 
 export function BasicsSection() {
   const { control, menu } = useDishForm();
-  const { currency, currencyDigits } = menu.restaurant;
   const nameOf = useNameIn(null);
   const { field, fieldState } = useController({ control, name: 'categoryId' });
   const isNew = field.value === NEW_CATEGORY;
@@ -30,12 +29,10 @@ export function BasicsSection() {
     <Section title="Basics">
       <TranslatedField name="names" label="Name" />
       <View style={formLayout.line}>
-        <NumberField
+        <MoneyField
           control={control}
           name="priceMinor"
-          label={`Price (${currency})`}
-          money
-          digits={currencyDigits}
+          label={`Price (${menu.restaurant.currency})`}
           style={formLayout.narrowField}
         />
         {firstCategory ? (

@@ -4,7 +4,7 @@ import Sliders from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { NumberField, SwitchField } from '../../../../components/form/fields';
+import { MoneyField, SwitchField } from '../../../../components/form/fields';
 import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
 import { useTexts } from '../../../../locales/texts';
@@ -16,7 +16,7 @@ import { TranslatedField } from './TranslatedField';
 
 export function ChoiceFields({ group, ...entry }: Entry & { group: number }) {
   const { t } = useTexts();
-  const { control, menu } = useDishForm();
+  const { control } = useDishForm();
   const path = `optionGroups.${group}.choices.${entry.index}` as const;
   const [isDefault, available, allergens, dishAllergens] = useWatch({
     control,
@@ -45,15 +45,13 @@ export function ChoiceFields({ group, ...entry }: Entry & { group: number }) {
           hideLabel
           style={styles.name}
         />
-        <NumberField
+        <MoneyField
           control={control}
           name={`${path}.priceDeltaMinor`}
           label={`Extra price of ${name}`}
           hideLabel
           placeholder="+0"
-          money
           signed
-          digits={menu.restaurant.currencyDigits}
           style={styles.price}
         />
         <IconButton
