@@ -61,7 +61,7 @@ export default defineConfig(
   {
     files: ['**/*.{js,cjs}'],
     languageOptions: { globals: globals.node },
-    // Metro, Babel and Jest load their settings as CommonJS.
+    // Babel and Jest load their settings as CommonJS.
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

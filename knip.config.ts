@@ -29,8 +29,16 @@ export default {
         'src/**/*.{web,native,ios,android}.{ts,tsx}',
         'src/**/*.test.ts',
       ],
-      // The first two come with Jest; the last is needed only to follow the system's dark mode.
-      ignoreDependencies: ['babel-jest', '@jest/globals', 'expo-system-ui'],
+      ignoreDependencies: [
+        // These come with Jest.
+        'babel-jest',
+        '@jest/globals',
+        // Needed only to follow the system's dark mode.
+        'expo-system-ui',
+        // index.html and an alias in vite.config.mts name these.
+        '@fontsource-variable/outfit',
+        'lucide-react',
+      ],
     },
     server: {
       entry: ['src/cli/tableside.ts', 'src/**/*.worker.ts', 'src/**/*.test.ts'],

@@ -15,6 +15,8 @@ const config: ExpoConfig = {
     ...(facebookAppId ? [`fb${facebookAppId}`] : []),
   ],
   version: '0.1.0',
+  // vite.config.mts builds the web app.
+  platforms: ['ios', 'android'],
   userInterfaceStyle: 'light',
   ios: {
     bundleIdentifier: APP_ID,
@@ -26,7 +28,6 @@ const config: ExpoConfig = {
     },
   },
   android: { package: APP_ID },
-  web: { bundler: 'metro', output: 'single' },
   plugins: [
     'expo-secure-store',
     'expo-localization',

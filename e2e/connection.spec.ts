@@ -68,3 +68,24 @@ test('on localhost the guest and staff apps reopen offline', async ({
   await expectText(chef, 'Kitchen queue');
   await expectText(chef, 'No connection');
 });
+
+test('staff screens that could not be fetched arrive on trying again, and the app stays while offline', async ({
+  openPage,
+  wifi,
+}) => {
+  const page = await openPage('/health', { via: wifi });
+  await page.route('**/staff-entry-*.js', (route) => route.abort());
+  await page.goto('/app/sign-in');
+  await expectText(page, 'No connection');
+
+  wifi.drop();
+  const askedAgain = page.waitForEvent('requestfailed');
+  await press(page, 'Try again');
+  await askedAgain;
+  await expectText(page, 'No connection');
+
+  wifi.restore();
+  await page.unrouteAll();
+  await press(page, 'Try again');
+  await expectText(page, 'Staff sign-in');
+});

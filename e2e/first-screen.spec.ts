@@ -5,7 +5,7 @@ import { expect, expectAccessible, test } from './support/fixtures';
 import { button, expectText, openTab, press } from './support/steps';
 
 /** Gzipped, as a phone gets it over plain http. Each 20 kB costs a tenth of a second on a weak connection. */
-const SCRIPT_BUDGET_BYTES = 430_000;
+const SCRIPT_BUDGET_BYTES = 320_000;
 
 const firstScreen = (page: Page) => page.locator('#first-screen');
 

@@ -2,7 +2,6 @@
 // API requests pass by untouched.
 
 const APP_PAGE = /^\/($|(t|guest|app)(\/|$))/;
-const STATIC_FILE = /^\/(_expo|assets)\//;
 const PATIENCE_MS = 4000;
 
 /** The server's page while it answers in time, so that a new build is picked up at once. */
@@ -35,6 +34,6 @@ self.addEventListener('fetch', (event) => {
   const { pathname } = new URL(event.request.url);
   if (event.request.mode === 'navigate' && APP_PAGE.test(pathname))
     event.respondWith(page(event));
-  else if (STATIC_FILE.test(pathname))
+  else if (pathname.startsWith('/assets/'))
     event.respondWith(staticFile(event.request));
 });

@@ -6,7 +6,7 @@ import { server } from '../build/server';
 import { buildIfChanged } from '../build/target';
 import { ROOT, start, taskArgs } from '../command';
 
-const { PORT = '3000', APP_PORT = '8081' } = process.env;
+const { PORT = '3000', APP_PORT = '5173' } = process.env;
 const APP_URL = `http://localhost:${APP_PORT}`;
 const SETTLE_MS = 100;
 
@@ -41,17 +41,23 @@ for (const folder of [
 }
 await restarts;
 
-const metro = start(['expo', 'start', '--port', APP_PORT], {
-  cwd: 'app',
-  env: { SERVER_URL: process.env.SERVER_URL ?? `http://localhost:${PORT}` },
-});
-console.log(`The app, reloading as you edit: ${APP_URL}`);
+const env = {
+  SERVER_URL: process.env.SERVER_URL ?? `http://localhost:${PORT}`,
+};
+const vite = start(
+  ['vite', '--port', APP_PORT, '--strictPort', '--logLevel', 'warn'],
+  {
+    cwd: 'app',
+    env: { VITE_SERVER_URL: env.SERVER_URL },
+  },
+);
+const metro = start(['expo', 'start'], { cwd: 'app', env });
+console.log(`The web app, reloading as you edit: ${APP_URL}`);
 
 // Metro takes over the keyboard, so Ctrl-C may reach only it.
 metro.on('exit', () => process.exit());
 for (const signal of ['SIGINT', 'SIGTERM'])
   process.on(signal, () => process.exit());
 process.on('exit', () => {
-  running?.kill();
-  metro.kill();
+  for (const child of [running, vite, metro]) child?.kill();
 });

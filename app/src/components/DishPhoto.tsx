@@ -1,8 +1,9 @@
+import { listPhotoUrl } from '@tableside/core/photo-url';
 import { colors, photoTint, radius, sizes } from '@tableside/design';
-import { Image } from 'expo-image';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Picture } from '../platform/Picture';
 import { serverUrl } from '../platform/server-url';
 
 interface Props {
@@ -25,15 +26,11 @@ export function DishPhoto({
       style={[styles.tile, { backgroundColor: photoTint(id) }, style]}
     >
       {photoUrl && photoUrl !== brokenUrl ? (
-        <Image
-          source={{
-            uri: `${serverUrl}${photoUrl}${size === 'list' ? '?size=list' : ''}`,
-          }}
-          recyclingKey={id}
-          accessibilityLabel=""
-          contentFit="cover"
+        <Picture
+          uri={
+            serverUrl + (size === 'list' ? listPhotoUrl(photoUrl) : photoUrl)
+          }
           onError={() => setBrokenUrl(photoUrl)}
-          style={StyleSheet.absoluteFill}
         />
       ) : (
         <Utensils size={sizes.icon} color={colors.controlEdge} />

@@ -1,12 +1,4 @@
-import { getLocales } from 'expo-localization';
 import { usePreference } from '../store/hooks';
+import { languageWishes } from './language-wishes';
 
-const PHONE_LANGS = getLocales()
-  .slice(0, 10)
-  .map((locale) => locale.languageTag)
-  .join(',');
-
-/** The guest's pick, or else the phone's languages in order of preference, separated by commas. */
-export function useWantedLang(): string {
-  return usePreference('lang')[0] ?? PHONE_LANGS;
-}
+export const useWantedLang = () => languageWishes(usePreference('lang')[0]);

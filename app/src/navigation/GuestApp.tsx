@@ -45,12 +45,7 @@ export function GuestApp() {
   return (
     <ConnectionProvider
       key={visit.cacheId}
-      caller={{
-        ...visit,
-        side: 'guest',
-
-        seed: seedVisit,
-      }}
+      caller={{ ...visit, side: 'guest', seed: seedVisit }}
     >
       <GuestOrdering visit={visit} />
     </ConnectionProvider>

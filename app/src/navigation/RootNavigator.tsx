@@ -19,7 +19,7 @@ import type { RootParams } from './routes';
 // On by default for phones. On the web it takes covered screens out of the page, and so out of the keyboard's reach.
 if (Platform.OS === 'web') enableScreens();
 
-// One chunk for all of staff: code that two chunks share would join the guest's first load.
+// One chunk for all of staff, so that a screen never waits for code in mid-service.
 const loadStaff = () => import('./staff-entry');
 const StaffApp = lazyScreen(async () => (await loadStaff()).StaffApp);
 const SignIn = lazyScreen(async () => (await loadStaff()).SignIn);

@@ -1,15 +1,11 @@
 import { useEffect, useState, type ComponentType } from 'react';
 import { Failure, Loading } from '../components/States';
-import { ApiError } from '../services/api-error';
-
-const UNREACHABLE = new ApiError('noAnswer', {
-  code: 'unreachable',
-  message: 'No connection',
-});
+import { reloadApp } from '../platform/reload';
+import { unreachable } from '../services/api-error';
 
 /**
- * A screen whose code is fetched when it is first shown. `React.lazy` would remember a failed
- * fetch for good; this offers a retry.
+ * A screen whose code is fetched when it is first shown. If that fails, trying again reloads the
+ * page: some browsers remember a failed import, and an update may have replaced the file.
  */
 export function lazyScreen<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
@@ -31,7 +27,10 @@ export function lazyScreen<Props extends object>(
 
     if (state === 'failed')
       return (
-        <Failure error={UNREACHABLE} onRetry={() => setState(undefined)} />
+        <Failure
+          error={unreachable('noAnswer')}
+          onRetry={() => reloadApp().catch(() => setState(undefined))}
+        />
       );
     return state ? <state.Screen {...props} /> : <Loading />;
   };

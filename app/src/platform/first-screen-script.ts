@@ -1,13 +1,14 @@
 // Built on its own, and written by the server into a table's page. While the app downloads, it joins
-// the table and notes the guest's taps; first-screen.web.ts takes over from it. Import only types.
+// the table and notes the guest's taps; first-screen.web.ts takes over from it. Import no library.
+import { languageWishes } from '../locales/language-wishes';
 import type { Visit } from '../services/credentials';
+import { REQUEST_TIMEOUT_MS } from '../services/request-timeout';
 import type { Preferences } from '../store/preferences';
+import { storageKey } from '../store/storage-key';
 import type { Arrival } from './first-screen-types';
 
-const TIMEOUT_MS = 10_000;
-
 const stored = <T>(name: string): Partial<T> =>
-  JSON.parse(localStorage.getItem(`tableside.${name}`) ?? 'null') ?? {};
+  JSON.parse(localStorage.getItem(storageKey(name)) ?? 'null') ?? {};
 
 /** If this fails, the app asks again, and explains. */
 async function join(code: string, lang: string): Promise<Arrival | undefined> {
@@ -16,7 +17,7 @@ async function join(code: string, lang: string): Promise<Arrival | undefined> {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
       body: JSON.stringify({ code, lang }),
-      signal: AbortSignal.timeout(TIMEOUT_MS),
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
     if (!response.ok) return undefined;
     return { code, lang, joined: await response.json() };
@@ -49,14 +50,15 @@ function standIn(screen: HTMLElement, code: string): void {
     picksOtherLang || grid || diets?.length || avoidedAllergens?.length;
   if (beenHere || looksDifferent) screen.remove();
 
-  const wishes = lang ?? navigator.languages.slice(0, 10).join(',');
   Object.assign(window, {
     firstScreen: {
       picksOtherLang,
       taps: noteTaps(screen),
-      arrival: beenHere ? undefined : join(code, wishes),
+      arrival: beenHere ? undefined : join(code, languageWishes(lang)),
     },
   });
+  // The first number format loads the browser's locale data, which is slow. There is time for it now.
+  setTimeout(() => new Intl.NumberFormat(document.documentElement.lang));
 }
 
 const page = document.getElementById('first-screen');

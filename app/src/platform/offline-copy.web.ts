@@ -1,12 +1,11 @@
-const STATIC_PATH = /^\/(_expo|assets)\//;
 /** Long enough not to compete with the first screen for the network. */
 const DELAY_MS = 3000;
 
 /** Stores this build's page and each of its files that gets used, for `public/service-worker.js` to serve. */
-async function storeBuild(scripts: string[]): Promise<void> {
+async function storeBuild(): Promise<void> {
   await navigator.serviceWorker.register('/service-worker.js');
-  // Script names hold a hash of their contents, so they name the build.
-  const build = scripts.find((path) => path.includes('/index-')) ?? '';
+  // The script's name holds a hash of its contents, so it names the build.
+  const build = new URL(import.meta.url).pathname;
   const page = await fetch('/');
   // A newer build has been deployed since this page loaded, and will store itself.
   if (!(await page.clone().text()).includes(build)) return;
@@ -14,12 +13,13 @@ async function storeBuild(scripts: string[]): Promise<void> {
   const cache = await caches.open(build);
   const store = async (url: string) => {
     if (
-      STATIC_PATH.test(new URL(url, location.href).pathname) &&
+      new URL(url, location.href).pathname.startsWith('/assets/') &&
       !(await cache.match(url))
     )
       await cache.add(url);
   };
-  await Promise.all(scripts.map(store));
+  const loaded = performance.getEntriesByType('resource');
+  await Promise.all(loaded.map(({ name }) => store(name)));
   await cache.put('/', page);
   new PerformanceObserver((list) => {
     void Promise.allSettled(
@@ -34,10 +34,6 @@ async function storeBuild(scripts: string[]): Promise<void> {
 /** Browsers offer service workers only over https and on localhost. */
 export function keepOfflineCopy(): void {
   if (__DEV__ || !window.isSecureContext) return;
-  // Read now, before lazy chunks add scripts of their own.
-  const scripts = [...document.scripts].flatMap(({ src }) =>
-    src ? new URL(src).pathname : [],
-  );
   // Without a copy the app still works online, and the next visit tries again.
-  setTimeout(() => storeBuild(scripts).catch(() => {}), DELAY_MS);
+  setTimeout(() => storeBuild().catch(() => {}), DELAY_MS);
 }

@@ -12,7 +12,6 @@ import { persistQueries, type Side } from './query-persistence';
 
 interface Caller extends Identity {
   side: Side;
-
   /** Fills the new cache with what is already known. */
   seed?: (connection: Connection) => void;
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useConnection } from '../live/hooks';
 import { createTapQueue } from '../live/tap-queue';
+import { storageKey } from '../store/storage-key';
 import { TapQueueContext } from './board';
 import { useAccount } from './reads';
 
@@ -9,14 +10,14 @@ import { useAccount } from './reads';
 export function TapQueueProvider({ children }: { children: ReactNode }) {
   const connection = useConnection();
   const account = useAccount().data;
-  const storageKey =
-    account && `tableside.taps.${account.restaurantId}.${account.userId}`;
+  const key =
+    account && storageKey(`taps.${account.restaurantId}.${account.userId}`);
   const queue = useMemo(
     () =>
-      storageKey
-        ? createTapQueue({ connection, storage: AsyncStorage, storageKey })
+      key
+        ? createTapQueue({ connection, storage: AsyncStorage, storageKey: key })
         : null,
-    [connection, storageKey],
+    [connection, key],
   );
   useEffect(() => queue?.start(), [queue]);
 

@@ -20,6 +20,9 @@ export class ApiError extends Error {
   }
 }
 
+export const unreachable = (kind: FailureKind): ApiError =>
+  new ApiError(kind, { code: 'unreachable', message: 'No connection' });
+
 /** The server understood the request and declined it, so repeating it will not help. */
 export function isFinalRefusal(error: unknown): error is ApiError {
   if (!(error instanceof ApiError) || error.status === undefined) return false;

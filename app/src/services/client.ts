@@ -1,8 +1,8 @@
 import type { Api, ParamName, Reply, Route, Sent } from '@tableside/core/api';
 import axios, { isAxiosError } from 'axios';
-import { ApiError } from './api-error';
+import { ApiError, unreachable } from './api-error';
+import { REQUEST_TIMEOUT_MS } from './request-timeout';
 
-const TIMEOUT_MS = 10_000;
 const FILE_TIMEOUT_MS = 120_000;
 
 type Params<R extends Route> = [ParamName<R>] extends [never]
@@ -66,7 +66,7 @@ export function createClient({
   token,
   isOnline,
   onSignedOut,
-  timeoutMs = TIMEOUT_MS,
+  timeoutMs = REQUEST_TIMEOUT_MS,
 }: ClientOptions) {
   const http = axios.create({
     baseURL: serverUrl,
@@ -130,8 +130,5 @@ function toApiError(error: unknown, wasOnline: boolean): ApiError {
       code: 'timeout',
       message: 'The server is taking too long',
     });
-  return new ApiError(wasOnline ? 'noAnswer' : 'offline', {
-    code: 'unreachable',
-    message: 'No connection',
-  });
+  return unreachable(wasOnline ? 'noAnswer' : 'offline');
 }

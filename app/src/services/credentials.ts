@@ -4,6 +4,7 @@ import { observable } from '../live/observable';
 import { useObservable } from '../live/use-observable';
 import { onStorageChange } from '../platform/device';
 import { secretStore } from '../platform/secret-store';
+import { storageKey } from '../store/storage-key';
 import { forgetQueries } from './query-persistence';
 
 export interface Identity {
@@ -40,8 +41,8 @@ function storedSecret<T>(key: string) {
 }
 
 // Kept apart, because one browser can be a guest in one tab and staff in another.
-export const storedAccount = storedSecret<Identity>('tableside.account');
-export const storedVisit = storedSecret<Visit>('tableside.visit');
+export const storedAccount = storedSecret<Identity>(storageKey('account'));
+export const storedVisit = storedSecret<Visit>(storageKey('visit'));
 
 export const useSignedIn = () => useObservable(storedAccount);
 export const useVisit = () => useObservable(storedVisit);

@@ -5,6 +5,7 @@ import {
   persistQueryClient,
   removeOldestQuery,
 } from '@tanstack/react-query-persist-client';
+import { storageKey } from '../store/storage-key';
 import { keys } from './query-keys';
 
 export type Side = 'guest' | 'staff';
@@ -18,7 +19,7 @@ const KEPT: readonly unknown[] = [
   ...keys.requests,
 ];
 
-const storageKey = (side: Side) => `tableside.cache.${side}`;
+const cacheKey = (side: Side) => storageKey(`cache.${side}`);
 
 function isKept(query: Query, queryClient: QueryClient): boolean {
   // A query whose refetch failed is in error, yet its data is exactly what is wanted offline.
@@ -52,7 +53,7 @@ export function persistQueries(
     buster: cacheId,
     persister: createAsyncStoragePersister({
       storage,
-      key: storageKey(side),
+      key: cacheKey(side),
       retry: removeOldestQuery,
     }),
     dehydrateOptions: {
@@ -69,5 +70,5 @@ export function persistQueries(
 }
 
 export function forgetQueries(side: Side): Promise<void> {
-  return AsyncStorage.removeItem(storageKey(side));
+  return AsyncStorage.removeItem(cacheKey(side));
 }

@@ -1,3 +1,4 @@
+import { storageKey } from './storage-key';
 import { restored, type AppStore, type RootState } from './store';
 
 export interface KeyValueStorage {
@@ -6,7 +7,6 @@ export interface KeyValueStorage {
 }
 
 const SLICES = ['carts', 'preferences'] as const satisfies (keyof RootState)[];
-const storageKey = (slice: string) => `tableside.${slice}`;
 
 /** Writes each change through to storage, one slice per key. */
 export function persistStore(store: AppStore, storage: KeyValueStorage) {

@@ -8,6 +8,7 @@ import {
   type ListFact,
 } from '@tableside/core/menu-wording';
 import type { MoneyFormat } from '@tableside/core/money';
+import { listPhotoUrl } from '@tableside/core/photo-url';
 import { photoTint, sizes } from '@tableside/design';
 import { icon } from './icon';
 
@@ -54,7 +55,7 @@ export function dishRow(
     html`<img
       alt=""
       loading="lazy"
-      src="${photoUrl}?size=list"
+      src="${listPhotoUrl(photoUrl)}"
       style="background:${photoTint(id)}"
       data-tap="dish"
       data-id="${id}"

@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { openRestaurant } from '../testing/restaurant';
@@ -12,6 +12,8 @@ async function startSite(name = 'Olive Yard') {
   const webDir = scratchFolder();
   writeFileSync(join(webDir, 'index.html'), APP_PAGE);
   writeFileSync(join(webDir, 'first-screen.js'), 'standIn()');
+  mkdirSync(join(webDir, 'assets'));
+  writeFileSync(join(webDir, 'assets/texts-ar-N84RRbvj.js'), '');
   const { url, codeFor } = await startServer({}, {}, { webDir });
   const restaurant = await openRestaurant({ url, codeFor }, { name });
   const { code } = await restaurant.addTable();
@@ -31,6 +33,7 @@ test("the page holds the first dishes in the guest's language, or else the resta
 
   const arabic = await page('ko-KR, ar-EG;q=0.9, en;q=0.8');
   expect(arabic).toMatch(/<html lang="ar">.*dir="rtl".*>حساء</s);
+  expect(arabic).toContain('href="/assets/texts-ar-N84RRbvj.js"');
   expect(arabic).not.toContain('>Soup');
   expect(await page('ko')).toMatch(/<html lang="en">.*>Soup<.*€5\.00/s);
 });

@@ -4,7 +4,7 @@ import { SHIPPED_TEXTS } from '@tableside/core/guest-texts/shipped';
 import { createTexts } from '@tableside/core/guest-texts/translator';
 import { html, Html } from '@tableside/core/html';
 import { screen } from './screen';
-import { fontFace, STYLES } from './styles';
+import { STYLES } from './styles';
 import type { WebBuild } from './web-build';
 
 /** The app's page for one table, with the top of its menu written in. */
@@ -16,15 +16,14 @@ export function tablePage(
   const { lang, restaurant, uiTexts } = menu;
   const shippedLang = shippedLangFor([lang, restaurant.defaultLang]);
   const texts = createTexts(lang, SHIPPED_TEXTS[shippedLang], uiTexts);
-  const font = build.urlOf('outfit-latin-wght', '.woff2');
-  const catalogue = build.urlOf(`web/${shippedLang}-`, '.js');
+  const catalogue = build.textsUrl(shippedLang);
   // Only the app can explain an empty or a paused menu.
   const isServing = menu.categories.length > 0 && !restaurant.orderingPaused;
 
   const head = html`<title>${restaurant.name}</title>
     <meta name="robots" content="noindex" />
-    ${catalogue && html`<link rel="preload" as="script" href="${catalogue}" />`}
-    ${new Html(`<style>${font ? fontFace(font) : ''}${STYLES}</style>`)}`;
+    ${catalogue && html`<link rel="modulepreload" href="${catalogue}" />`}
+    ${new Html(`<style>${STYLES}</style>`)}`;
   const body = html`<div
     id="first-screen"
     data-code="${table.code}"

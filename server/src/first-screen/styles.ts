@@ -87,6 +87,3 @@ const RULES = [
 ];
 
 export const STYLES = RULES.join('').replaceAll('&', '#first-screen');
-
-export const fontFace = (url: string): string =>
-  `@font-face{font-family:Outfit;font-weight:100 900;font-display:swap;src:url("${url}")}`;

@@ -1,25 +1,27 @@
 import { readdir, readFile } from 'node:fs/promises';
-import { join, sep } from 'node:path';
+import { join } from 'node:path';
+import type { ShippedLang } from '@tableside/core/guest-texts/catalogue';
 
 export interface WebBuild {
   page: string;
   /** The app's first-screen-script.ts, built, which stands in until the app has loaded. */
   script: string;
-  /** The address of the built file whose name starts with `name`; a hash follows it. */
-  urlOf: (name: string, extension: string) => string | undefined;
+  /** The address of the app's texts in a language. English has none: it is part of the app. */
+  textsUrl: (lang: ShippedLang) => string | undefined;
 }
 
 export async function readWebBuild(webDir: string): Promise<WebBuild> {
   const [page, script, files] = await Promise.all([
     readFile(join(webDir, 'index.html'), 'utf8'),
     readFile(join(webDir, 'first-screen.js'), 'utf8'),
-    readdir(webDir, { recursive: true }),
+    readdir(join(webDir, 'assets')),
   ]);
-  const urls = files.map((file) => `/${file.replaceAll(sep, '/')}`);
   return {
     page,
     script,
-    urlOf: (name, extension) =>
-      urls.find((url) => url.includes(`/${name}`) && url.endsWith(extension)),
+    textsUrl(lang) {
+      const file = files.find((name) => name.startsWith(`texts-${lang}-`));
+      return file && `/assets/${file}`;
+    },
   };
 }

@@ -10,12 +10,12 @@ import { scratchFolder } from '../testing/scratch-folder';
 import { listen } from '../testing/socket';
 import { startServer } from '../testing/test-server';
 
-const SCRIPT = `/index-${'0f'.repeat(16)}.js`;
+const SCRIPT = '/assets/index-Ca0qq_lH.js';
 
 async function startSite(env = {}) {
   const root = scratchFolder();
   const webDir = join(root, 'web');
-  mkdirSync(webDir);
+  mkdirSync(join(webDir, 'assets'), { recursive: true });
   writeFileSync(join(root, 'private.txt'), 'private');
   writeFileSync(
     join(webDir, 'index.html'),

@@ -4,8 +4,8 @@ import type { FastifyInstance } from 'fastify';
 /** The app's own pages, which all load the one HTML file. Every other path is the API's. */
 const PAGES = ['/', '/guest', '/guest/*', '/app', '/app/*'];
 
-/** Expo names a file after its content, so that name never means anything else. */
-const HASHED = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
+/** The bundler names these files after their content, so that a name never means anything else. */
+const HASHED = /[\\/]assets[\\/][^\\/]+$/;
 
 const OPEN = { config: { allow: ['anyone'] } } as const;
 

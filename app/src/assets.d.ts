@@ -1,9 +1,0 @@
-declare module '*.woff2' {
-  const asset: number;
-  export default asset;
-}
-
-declare module '*.wasm' {
-  const asset: number;
-  export default asset;
-}
