@@ -91,6 +91,22 @@ test('an invitation from a second restaurant waits to be accepted, and never bec
   ).toMatchObject({ restaurantId: restaurant.id, role: 'waiter' });
 });
 
+test('someone who has left their last restaurant holds every role that was waiting for them', async () => {
+  const { server, owner } = await startRestaurant();
+  const next = await openRestaurant(server);
+  const person = await invite(owner, 'chef');
+  await invite(next.owner, 'chef');
+  await setPosition(owner, person, ['chef'], false);
+  await invite(next.owner, 'waiter');
+
+  const sam = await signIn(server, email);
+  expect((await sam.call('GET /auth/me')).roles).toEqual(['chef', 'waiter']);
+  const pausing = await sam.attempt('PUT /restaurant/ordering', {
+    body: { paused: true },
+  });
+  expect(pausing.status).toBe(200);
+});
+
 test('a guest’s sign-in is recorded on the Session, and hidden from the table', async () => {
   const { server, owner, seatGuest } = await startRestaurant();
   const [guest, sam] = [await seatGuest(), await signIn(server, email)];

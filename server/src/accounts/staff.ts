@@ -42,6 +42,12 @@ export async function grantRole(
     accepted: toFlag(accepted),
     joinedAt: earlier?.joinedAt ?? tx.now,
   };
+  // A person accepts a restaurant, not a role, so their other rows must agree.
+  await tx.db
+    .updateTable('staff')
+    .set({ accepted: state.accepted })
+    .where((eb) => eb.and(membership))
+    .execute();
   const { id } = await tx.db
     .insertInto('staff')
     .values({ id: newId(), ...membership, role, ...state })
