@@ -121,7 +121,7 @@ test('a wrong file and a lost connection are explained, and the preview is kept'
   });
   await chooseFile(page, 'Choose a file', 'menu.pdf', '%PDF-1.7\nstream');
   await expect(
-    page.getByText('This is not a CSV, TSV or XLSX file'),
+    page.getByText('This is not a CSV, TSV or .xlsx file'),
   ).toBeVisible();
 
   await chooseFile(
