@@ -28,3 +28,23 @@ test('a phone that joins again with an unconfirmed order is told that it went', 
   await expectText(guest, 'Your cart is empty');
   expect(await owner.call('GET /order-items')).toHaveLength(1);
 });
+
+test('a phone that was removed while offline learns it as soon as it is back', async ({
+  restaurant: { owner, addDish },
+  guestPage,
+  wifi,
+}) => {
+  await addDish('Soup', 500);
+  const guest = await guestPage(undefined, { via: wifi });
+  await openTab(guest, 'My table');
+  await expectText(guest, 'Nothing ordered yet');
+  wifi.drop();
+  await expectText(guest, 'No connection');
+
+  const [{ id, phones }] = await owner.call('GET /sessions');
+  await owner.call('DELETE /sessions/:id/phones/:phoneId', {
+    params: { id, phoneId: phones[0].id },
+  });
+  wifi.restore();
+  await expectText(guest, 'Your visit has ended');
+});

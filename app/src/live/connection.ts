@@ -67,8 +67,8 @@ export function createConnection(options: ConnectionOptions) {
         .findAll({ queryKey: keys.orderItems, type: 'active' })
         .every(({ state }) => !state.error || isFinalRefusal(state.error));
     },
-    // Requests decide whether the token is dead: a 401 on any of them signs out.
-    onRefused: () => void refresher.refreshAll(),
+    // A request decides whether the token is dead: its 401 signs out.
+    onRefused: () => void request('GET /restaurant').catch(() => {}),
     onFrame(frame) {
       applyFrame(frame, targets);
       listeners.forEach((listener) => listener(frame));

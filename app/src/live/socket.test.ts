@@ -102,8 +102,13 @@ test('a replaced socket is no longer heard, and a closed one stays closed', () =
   expect(wires).toHaveLength(2);
 });
 
-test('a refused token is reported', () => {
+test.each([
+  ['a socket closed as signed out', true, CLOSE_SIGNED_OUT, 1],
+  ['one that never opened', false, 1006, 1],
+  ['not one that merely dropped', true, 1006, 0],
+])('the token is put in doubt by %s', (_, heard, code, times) => {
   const { wires, onRefused } = start();
-  wires[0]?.drop(CLOSE_SIGNED_OUT);
-  expect(onRefused).toHaveBeenCalledOnce();
+  if (heard) wires[0]?.beat();
+  wires[0]?.drop(code);
+  expect(onRefused).toHaveBeenCalledTimes(times);
 });

@@ -41,6 +41,7 @@ interface SocketOptions {
   onFrame: (frame: LiveFrame) => void;
   /** Fetches what happened while no socket was open, and tells whether it could. */
   catchUp: () => Promise<boolean>;
+  /** The server may have turned the token down. */
   onRefused: () => void;
   timing?: SocketTiming;
 }
@@ -99,7 +100,8 @@ export function createSocket({ timing = TIMING, ...options }: SocketOptions) {
     mine.addEventListener('close', ({ code }) => {
       if (wire !== mine) return;
       retryLater();
-      if (code === CLOSE_SIGNED_OUT) options.onRefused();
+      // A refused upgrade looks like any other failure to connect.
+      if (code === CLOSE_SIGNED_OUT || !heard) options.onRefused();
     });
     // A close always follows, but `ws` throws an error that nobody listens for.
     mine.addEventListener('error', () => {});

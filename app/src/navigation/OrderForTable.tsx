@@ -34,7 +34,7 @@ export function OrderForTable({
     sessions.data?.find((session) => session.id === sessionId) ?? {};
   const [readingLang, setLang] = usePreference('readingLang');
   const dispatch = useDispatch();
-  // An unconfirmed send can be settled only by the token that made it, so carts belong to one sign-in.
+  // Carts belong to one sign-in, so that the next person on a shared device does not inherit them.
   const owner = `waiter:${useSignedIn()?.cacheId}:`;
 
   useEffect(() => {
