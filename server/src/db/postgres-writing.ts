@@ -13,16 +13,10 @@ import type { Db } from './schema';
 const ignore = () => undefined;
 
 function pipelined(client: pg.PoolClient): DatabaseConnection {
-  const wire = client.connection.stream;
   /** Once rejected it stays so, and with it every later statement that is waited for. */
   let sentAhead: Promise<unknown> = Promise.resolve();
   return {
     async executeQuery<Row>({ name, sql, parameters, sendAhead }: Statement) {
-      // Statements that follow one another with no wait leave in one system call.
-      if (wire.writableCorked === 0) {
-        wire.cork();
-        process.nextTick(() => wire.uncork());
-      }
       const answer = client.query<Row & pg.QueryResultRow>({
         name,
         text: sql,
