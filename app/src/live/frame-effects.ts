@@ -10,7 +10,6 @@ export interface FrameTargets extends Refresher {
 }
 
 const TOPIC_ROOTS: Record<Topic, KeyRoot[]> = {
-  account: [keys.account, keys.restaurant],
   alerts: [keys.alerts],
   bills: [keys.bills, keys.sessions, keys.reports],
   ratings: [keys.ratings, keys.reports],
