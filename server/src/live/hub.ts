@@ -24,6 +24,8 @@ interface Listener {
   caller: RestaurantCaller;
   /** Checks of the token under way; nothing is delivered meanwhile. */
   rechecks: number;
+  /** The latest of them. Each waits for the one before, so that an old answer never lands last. */
+  asking?: Promise<Caller | null | undefined>;
   unansweredPings: number;
 }
 
@@ -65,7 +67,10 @@ export function createHub({ callers, clock, events }: Services): Hub {
     frame: LiveFrame = { type: 'resync' },
   ): Promise<void> {
     listener.rechecks += 1;
-    const caller = await callers.find(listener.token).catch(() => undefined);
+    listener.asking = Promise.resolve(listener.asking).then(() =>
+      callers.find(listener.token).catch(() => undefined),
+    );
+    const caller = await listener.asking;
     if (caller === null) return listener.socket.close(CLOSE_SIGNED_OUT);
     const { restaurantId } = listener.caller;
     if (caller?.restaurantId !== restaurantId)

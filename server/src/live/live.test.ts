@@ -146,3 +146,32 @@ test('whatever a client sends harms only its own socket', async () => {
   await order(await seatGuest(), await addDish('Tea', 300));
   expect(await calm.received('item.updated')).toHaveLength(1);
 });
+
+test('a slow check of a token does not give a socket its old roles back', async () => {
+  const { server, owner, hire, addDish, seatGuest } = await startRestaurant();
+  const sam = await hire('chef');
+  const params = await sam.call('GET /auth/me');
+  const socket = await listen(sam);
+  await socket.received('heartbeat');
+
+  const { callers } = server.services;
+  const { find } = callers;
+  let release;
+  callers.find = async (token) => {
+    const caller = await find(token);
+    if (token === sam.token && !release)
+      await new Promise((resolve) => (release = resolve));
+    return caller;
+  };
+  for (const roles of [['chef', 'waiter'], ['backoffice']])
+    await owner.call('PUT /staff/:userId', {
+      params,
+      body: { roles, active: true },
+    });
+  release();
+  await expect.poll(() => socket.received('resync')).not.toEqual([]);
+
+  await order(await seatGuest(), await addDish('Tea', 300));
+  expect(await socket.received('item.updated')).toHaveLength(1);
+  expect(await socket.received('alert')).toEqual([]);
+});
