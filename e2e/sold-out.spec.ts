@@ -74,6 +74,22 @@ test('a switch that could not be saved flips back and says so', async ({
   await expect(soup).toBeChecked();
 });
 
+test('a failure inside a dialog is told inside it, and not under it', async ({
+  restaurant,
+  staffPage,
+  wifi,
+}) => {
+  await addTicket(restaurant, 'Soup');
+  const chef = await staffPage('chef', { via: wifi });
+  await press(chef, 'Options for order 1');
+  const soup = chef.getByRole('switch', { name: 'Soup available' });
+  await expect(soup).toBeChecked();
+  wifi.drop();
+  await soup.click();
+  await expect(chef.getByRole('dialog')).toContainText('Soup was not changed');
+  await expect(chef.getByText('Soup was not changed')).toHaveCount(1);
+});
+
 test('the chef pauses ordering with a message, and resumes it', async ({
   restaurant,
   staffPage,

@@ -16,6 +16,7 @@ import { IconButton } from './IconButton';
 import { layout } from './layout';
 import { Text } from './Text';
 import { SurfaceContext } from './Theme';
+import { ToastHost } from './Toast';
 
 interface Props {
   title: string;
@@ -79,6 +80,7 @@ export function Dialog({
           </Direction>
         </View>
       </KeyboardAvoidingView>
+      <ToastHost />
     </Modal>
   );
 }

@@ -1,5 +1,5 @@
 import { colors, radius, space, tones, widths } from '@tableside/design';
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { observable } from '../live/observable';
@@ -10,14 +10,27 @@ const SHOWN_MS = { info: 3500, error: 7000 };
 type Kind = keyof typeof SHOWN_MS;
 
 const toast = observable<{ message: string; kind: Kind } | null>(null);
+/** A dialog covers the page's host, and hides it from screen readers, so it brings one of its own. */
+const hosts = observable<string[]>([]);
 
 /** A passing message. It never takes a tap, so it cannot get in the way of one. */
 export function showToast(message: string, kind: Kind = 'info'): void {
   toast.set({ message, kind });
 }
 
-export function ToastHost() {
+/** The toast, for the host that was mounted last. */
+function useOwnToast() {
+  const id = useId();
+  useEffect(() => {
+    hosts.set([...hosts.get(), id]);
+    return () => hosts.set(hosts.get().filter((host) => host !== id));
+  }, [id]);
   const shown = useObservable(toast);
+  return useObservable(hosts).at(-1) === id ? shown : null;
+}
+
+export function ToastHost() {
+  const shown = useOwnToast();
   const insets = useSafeAreaInsets();
   useEffect(() => {
     if (!shown) return;
