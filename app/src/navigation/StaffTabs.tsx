@@ -28,7 +28,9 @@ export function StaffTabs({
   roles: Role[];
   home: keyof StaffTabParams;
 }) {
-  const wide = useWindowDimensions().width >= widths.withSidebar;
+  const wide =
+    useWindowDimensions().width >=
+    (home === 'Queue' ? widths.kitchenWithSidebar : widths.wide);
   const tabs = tabsFor(roles);
   return (
     <Tabs.Navigator

@@ -22,10 +22,10 @@ export const sizes = {
 } as const;
 
 export const widths = {
-  /** From here up, screens take their tablet layout. */
+  /** From here up, screens take their tablet layout and staff tabs become a sidebar. */
   wide: 768,
-  /** From here up, staff tabs become a sidebar: below it, the kitchen's columns need the room. */
-  withSidebar: 1024,
+  /** The kitchen's sidebar starts later: on an upright tablet its columns need the room. */
+  kitchenWithSidebar: 1024,
   page: 1200,
   cart: 800,
   dialog: 520,
