@@ -25,6 +25,7 @@ export default {
     app: {
       entry: [
         'public/*.js',
+        'warm-up.web.ts',
         'src/platform/first-screen-script.ts',
         'src/**/*.{web,native,ios,android}.{ts,tsx}',
         'src/**/*.test.ts',

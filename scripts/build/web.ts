@@ -33,7 +33,9 @@ export const web: Target = {
   title: 'the web app',
   inputs: ['app', 'packages', 'scripts/build/web.ts'],
   async build(outDir) {
-    await run(['vite', 'build', '--outDir', outDir], { cwd: 'app' });
+    await run(['vite', 'build', '--outDir', outDir, '--emptyOutDir'], {
+      cwd: 'app',
+    });
     await bundleFirstScreenScript(outDir);
     const files = filesUnder(outDir).filter((file) => COMPRESSIBLE.test(file));
     await Promise.all(files.map(precompress));

@@ -44,13 +44,10 @@ await restarts;
 const env = {
   SERVER_URL: process.env.SERVER_URL ?? `http://localhost:${PORT}`,
 };
-const vite = start(
-  ['vite', '--port', APP_PORT, '--strictPort', '--logLevel', 'warn'],
-  {
-    cwd: 'app',
-    env: { VITE_SERVER_URL: env.SERVER_URL },
-  },
-);
+const vite = start(['vite', '--port', APP_PORT, '--strictPort'], {
+  cwd: 'app',
+  env: { VITE_SERVER_URL: env.SERVER_URL },
+});
 const metro = start(['expo', 'start'], { cwd: 'app', env });
 console.log(`The web app, reloading as you edit: ${APP_URL}`);
 

@@ -40,6 +40,17 @@ function noteTaps(screen: HTMLElement): DOMStringMap[] {
   return taps;
 }
 
+/** `loading="lazy"` would fetch several screens ahead, and hold up the app on a weak connection. */
+function showPhotosInView(screen: HTMLElement): void {
+  for (const photo of screen.querySelectorAll('img')) {
+    new IntersectionObserver((changes, observer) => {
+      if (!changes.some(({ isIntersecting }) => isIntersecting)) return;
+      photo.src = photo.dataset.src ?? '';
+      observer.disconnect();
+    }).observe(photo);
+  }
+}
+
 function standIn(screen: HTMLElement, code: string): void {
   const { lang, grid, diets, avoidedAllergens } =
     stored<Preferences>('preferences');
@@ -49,6 +60,7 @@ function standIn(screen: HTMLElement, code: string): void {
   const looksDifferent =
     picksOtherLang || grid || diets?.length || avoidedAllergens?.length;
   if (beenHere || looksDifferent) screen.remove();
+  else showPhotosInView(screen);
 
   Object.assign(window, {
     firstScreen: {
@@ -57,8 +69,6 @@ function standIn(screen: HTMLElement, code: string): void {
       arrival: beenHere ? undefined : join(code, languageWishes(lang)),
     },
   });
-  // The first number format loads the browser's locale data, which is slow. There is time for it now.
-  setTimeout(() => new Intl.NumberFormat(document.documentElement.lang));
 }
 
 const page = document.getElementById('first-screen');

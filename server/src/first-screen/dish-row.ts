@@ -54,8 +54,7 @@ export function dishRow(
     photoUrl &&
     html`<img
       alt=""
-      loading="lazy"
-      src="${listPhotoUrl(photoUrl)}"
+      data-src="${listPhotoUrl(photoUrl)}"
       style="background:${photoTint(id)}"
       data-tap="dish"
       data-id="${id}"

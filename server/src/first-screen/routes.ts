@@ -47,6 +47,7 @@ export function serveFirstScreen(
       const page = await compress(tablePage(build, menu, table));
       reply
         .type(type)
+        .header('link', build.preloads)
         .header('content-security-policy', pagePolicy(config, [build.script]));
       return negotiate(page, request, reply);
     },

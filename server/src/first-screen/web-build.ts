@@ -4,6 +4,8 @@ import type { ShippedLang } from '@tableside/core/guest-texts/catalogue';
 
 export interface WebBuild {
   page: string;
+  /** A `Link` header for the page's scripts, so that a phone asks for them before it has read the page. */
+  preloads: string;
   /** The app's first-screen-script.ts, built, which stands in until the app has loaded. */
   script: string;
   /** The address of the app's texts in a language. English has none: it is part of the app. */
@@ -18,6 +20,9 @@ export async function readWebBuild(webDir: string): Promise<WebBuild> {
   ]);
   return {
     page,
+    preloads: (page.match(/\/assets\/[^"]+\.js/g) ?? [])
+      .map((url) => `<${url}>; rel=modulepreload`)
+      .join(', '),
     script,
     textsUrl(lang) {
       const file = files.find((name) => name.startsWith(`texts-${lang}-`));

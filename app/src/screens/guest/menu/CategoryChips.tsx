@@ -1,6 +1,6 @@
 import type { MenuCategory } from '@tableside/core/api';
 import { space } from '@tableside/design';
-import { memo, useEffect, useRef, type Ref } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, type Ref } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { layout } from '../../../components/layout';
@@ -32,10 +32,23 @@ const CategoryChip = memo(function CategoryChip({
 interface Props extends Pick<ChipProps, 'onPress'> {
   categories: readonly MenuCategory[];
   selectedId: string | undefined;
+  width: number;
 }
 
+const SHORT_CHIP_WIDTH = 64;
+
 /** A strip that keeps the selected category in its middle. */
-export function CategoryChips({ categories, selectedId, onPress }: Props) {
+export function CategoryChips({
+  categories,
+  selectedId,
+  width,
+  onPress,
+}: Props) {
+  // Those in view come first: the rest would be a third of the time that the menu takes to appear.
+  const drawn = useDeferredValue(
+    categories,
+    categories.slice(0, Math.ceil(width / SHORT_CHIP_WIDTH)),
+  );
   const { t, rtl } = useTexts();
   const scroller = useRef<ScrollView>(null);
   const strip = useRef<View>(null);
@@ -44,14 +57,14 @@ export function CategoryChips({ categories, selectedId, onPress }: Props) {
 
   useEffect(() => {
     if (!strip.current) return;
-    selected.current?.measureLayout(strip.current, (left, _top, width) => {
+    selected.current?.measureLayout(strip.current, (left, _top, chip) => {
       const { view, strip } = widths.current;
       if (view === 0 || strip === 0) return;
       // A browser counts a right-to-left scroll from the right, in negative numbers.
       const origin = rtl && Platform.OS === 'web' ? strip - view : 0;
-      void glide(scroller.current, { x: left + (width - view) / 2 - origin });
+      void glide(scroller.current, { x: left + (chip - view) / 2 - origin });
     });
-  }, [selectedId, rtl]);
+  }, [selectedId, drawn, rtl]);
 
   return (
     <ScrollView
@@ -62,7 +75,7 @@ export function CategoryChips({ categories, selectedId, onPress }: Props) {
       onLayout={(event) =>
         (widths.current.view = event.nativeEvent.layout.width)
       }
-      onContentSizeChange={(width) => (widths.current.strip = width)}
+      onContentSizeChange={(strip) => (widths.current.strip = strip)}
       style={styles.scroller}
     >
       <View
@@ -71,7 +84,7 @@ export function CategoryChips({ categories, selectedId, onPress }: Props) {
         aria-label={t('menu.categories')}
         style={styles.strip}
       >
-        {categories.map(({ id, name }) => (
+        {drawn.map(({ id, name }) => (
           <CategoryChip
             key={id}
             ref={id === selectedId ? selected : undefined}

@@ -94,6 +94,7 @@ export function MenuBrowser({ menu, width, height }: Props) {
       <CategoryChips
         categories={categories}
         selectedId={pick ? undefined : current?.id}
+        width={width}
         onPress={openCategory}
       />
       <DishList
