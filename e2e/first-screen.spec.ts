@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { LIMITS } from '@tableside/core/limits';
+import { pictureForm } from '../server/src/testing/furnished';
 import { cartLines } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, expectText, openTab, press } from './support/steps';
@@ -61,6 +62,25 @@ test('a search begun before the app arrives goes on in the app', async ({
   await expect(guest.getByRole('searchbox')).toHaveValue('bread');
   await expect(button(guest, 'Add Bread')).toBeVisible();
   await expect(button(guest, 'Add Soup')).toHaveCount(0);
+});
+
+test('ahead of the app, a photo is fetched once it is in view', async ({
+  restaurant,
+  openPage,
+}) => {
+  const { photoUrl } = await restaurant.owner.call('POST /photos', {
+    body: await pictureForm(),
+  });
+  for (let number = 10; number < 22; number++)
+    await restaurant.addDish(`Dish ${number}`, 500, { photoUrl });
+  const guest = await openPage('/health');
+  await openAheadOfApp(guest, await restaurant.addTable());
+  const photos = firstScreen(guest).locator('img');
+  await expect(photos.first()).not.toHaveJSProperty('naturalWidth', 0);
+  await expect(photos.last()).not.toHaveAttribute('src');
+
+  await photos.last().scrollIntoViewIfNeeded();
+  await expect(photos.last()).not.toHaveJSProperty('naturalWidth', 0);
 });
 
 for (const lang of ['en', 'ar']) {
