@@ -73,15 +73,13 @@ test('a job that fails leaves no rows and no events, and its neighbours in the c
 test('a write that fails after being sent ahead is never acknowledged, nor is anything lost with it', async () => {
   const { server, owner, restaurant } = await startRestaurant();
   const insertTable = preparedWrite((db, { label }) =>
-    db
-      .insertInto('dining_tables')
-      .values({
-        id: label,
-        restaurantId: restaurant.id,
-        label,
-        code: label,
-        seats: 2,
-      }),
+    db.insertInto('dining_tables').values({
+      id: label,
+      restaurantId: restaurant.id,
+      label,
+      code: label,
+      seats: 2,
+    }),
   );
   const acknowledged = [];
   const add = (label) =>
